@@ -1,0 +1,54 @@
+import * as z from 'zod';
+
+import { AppError } from './errors';
+
+interface Identifiable {
+  id: string;
+}
+
+export function findRecord<T extends Identifiable>(
+  records: readonly T[],
+  id: string | undefined,
+): T | undefined {
+  return records.find((record) => record.id === id);
+}
+
+/** Returns the result of a lookup by `id`, or throws `recordNotFound`. */
+export function requireRecord<T>(record: T | undefined, id: string): T {
+  if (record === undefined) throw new AppError('recordNotFound', `no record has id ${id}`);
+  return record;
+}
+
+export function getRecord<T extends Identifiable>(records: readonly T[], id: string): T {
+  return requireRecord(findRecord(records, id), id);
+}
+
+export function indexById<T extends Identifiable>(records: readonly T[]): ReadonlyMap<string, T> {
+  return new Map(records.map((record) => [record.id, record]));
+}
+
+export function replaceRecord<T extends Identifiable>(records: readonly T[], replacement: T): T[] {
+  return records.map((record) => (record.id === replacement.id ? replacement : record));
+}
+
+export function removeRecord<T extends Identifiable>(records: readonly T[], id: string): T[] {
+  return records.filter((record) => record.id !== id);
+}
+
+/**
+ * Checks a new or changed record against the schema that the backup import uses, so that the app
+ * cannot save what it could not restore.
+ */
+export function validateRecord<T>(schema: z.ZodType<T>, record: NoInfer<T>): T {
+  const result = schema.safeParse(record);
+  if (!result.success) throw new AppError('valueOutOfRange', z.prettifyError(result.error));
+  return result.data;
+}
+
+/** Returns the fields of `editedValues` that differ from `initialValues`. */
+export function pickChangedFields<T extends object>(initialValues: T, editedValues: T): Partial<T> {
+  const changedEntries = Object.entries(editedValues).filter(
+    ([key, value]) => JSON.stringify(value) !== JSON.stringify(initialValues[key as keyof T]),
+  );
+  return Object.fromEntries(changedEntries) as Partial<T>;
+}
