@@ -1,0 +1,96 @@
+import { createSelector } from 'reselect';
+
+import { isLowStock } from '@/core/materials';
+import { calculateProductPricing, type ProductPricing } from '@/core/pricing';
+import { indexById } from '@/core/records';
+import { getProductSales, listRecentPlatforms } from '@/core/salesHistory';
+import type { AppData, Material, Photo, Product, Sale } from '@/core/schema';
+import { buildSearchIndex, type SearchIndex } from '@/core/search';
+import { compareText, deduplicateLabels, sortByName } from '@/core/text';
+
+export const selectMaterials = (data: AppData): readonly Material[] => data.materials;
+export const selectProducts = (data: AppData): readonly Product[] => data.products;
+export const selectSales = (data: AppData): readonly Sale[] => data.sales;
+const selectPhotos = (data: AppData): readonly Photo[] => data.photos;
+
+export const selectMaterialsById = createSelector([selectMaterials], indexById<Material>);
+export const selectProductsById = createSelector([selectProducts], indexById<Product>);
+export const selectPhotosById = createSelector([selectPhotos], indexById<Photo>);
+
+/** Sorted by name; matches names and tags. */
+export const selectMaterialSearchIndex = createSelector(
+  [selectMaterials],
+  (materials): SearchIndex<Material> =>
+    buildSearchIndex(sortByName(materials), ({ name, tags }) => [name, ...tags].join(' ')),
+);
+
+/** Sorted by name. */
+export const selectProductSearchIndex = createSelector(
+  [selectProducts],
+  (products): SearchIndex<Product> => buildSearchIndex(sortByName(products), ({ name }) => name),
+);
+
+/** Last sold first, then the unsold products by name. */
+export const selectLastSoldProductSearchIndex = createSelector(
+  [selectProductSearchIndex, selectSales],
+  (searchIndex, sales): SearchIndex<Product> => {
+    const lastSaleIndexes = new Map<string | undefined, number>();
+    sales.forEach((sale, index) => lastSaleIndexes.set(sale.productId, index));
+    const getLastSaleIndex = (product: Product): number => lastSaleIndexes.get(product.id) ?? -1;
+    return [...searchIndex].sort(
+      (left, right) => getLastSaleIndex(right.record) - getLastSaleIndex(left.record),
+    );
+  },
+);
+
+export const selectTags = createSelector([selectMaterials], (materials): string[] =>
+  deduplicateLabels(materials.flatMap((material) => material.tags)).sort(compareText),
+);
+
+/** Most recently added first. */
+export const selectUnitLabels = createSelector([selectMaterials], (materials): string[] =>
+  deduplicateLabels(materials.map((material) => material.unitLabel).reverse()),
+);
+
+/** Platforms of recent sales, then the others that have a fee rule. */
+export const selectPlatforms = createSelector(
+  [selectSales, (data: AppData) => data.settings.feeRules],
+  (sales, feeRules): string[] =>
+    deduplicateLabels([...listRecentPlatforms(sales), ...feeRules.map((rule) => rule.platform)]),
+);
+
+/** Materials with no stock first, then by name. */
+export const selectLowStockMaterials = createSelector(
+  [selectMaterials, (data: AppData) => data.settings.lowStockThreshold],
+  (materials, threshold): Material[] =>
+    sortByName(materials.filter((material) => isLowStock(material, threshold))).sort(
+      (left, right) => Number(left.stock > 0) - Number(right.stock > 0),
+    ),
+);
+
+export const selectSoldOutProducts = createSelector([selectProducts], (products): Product[] =>
+  sortByName(products.filter((product) => product.finishedStock === 0)),
+);
+
+/** Memoized per product, so a sale recomputes only the product whose stock it changed. */
+export const selectProductPricing = createSelector(
+  [(_data: AppData, product: Product) => product, (data: AppData) => selectMaterialsById(data)],
+  (product, materialsById): ProductPricing => calculateProductPricing(product, materialsById),
+);
+
+/** Products with a price that is below their cost, sorted by name. */
+export const selectUnprofitableProducts = createSelector(
+  [selectProducts, (data: AppData) => data],
+  (products, data): Product[] =>
+    sortByName(
+      products.filter(
+        (product) => product.sellingPrice > 0 && selectProductPricing(data, product).profit < 0,
+      ),
+    ),
+);
+
+/** Oldest first. */
+export const selectProductSales = createSelector(
+  [selectSales, (_data: AppData, productId: string) => productId],
+  getProductSales,
+);
