@@ -1,0 +1,132 @@
+import { sumAmounts } from '@/core/money';
+import { calculateProductPricing, type ProductPricing } from '@/core/pricing';
+import { indexById, requireRecord } from '@/core/records';
+import type { AppData, Material, Product } from '@/core/schema';
+import { sortByName } from '@/core/text';
+import type { NumberFormatter } from '@/i18n/numberFormat';
+import { pdfText, productCostsPdfText as text } from '@/i18n/pdf';
+import type { ExportedFile, PlatformAdapters } from '@/platform/types';
+
+import { html, type Html } from './html';
+import { exportPdf, renderNote, renderProfit, type PdfContent } from './pdfDocument';
+import { renderTable, type TableColumn, type TableRow } from './pdfTable';
+
+interface CostedProduct extends Product, ProductPricing {
+  /** `finishedStock` at `totalCost`, in minor units. */
+  stockValue: number;
+}
+
+const OVERVIEW_COLUMNS: TableColumn[] = [
+  { heading: text.product, kind: 'text' },
+  { heading: text.cost, kind: 'number' },
+  { heading: text.price, kind: 'number' },
+  { heading: text.profit, kind: 'number' },
+  { heading: text.stock, kind: 'number' },
+  { heading: text.stockValue, kind: 'number' },
+];
+
+function buildOverviewRow(product: CostedProduct, formatter: NumberFormatter): TableRow {
+  return {
+    cells: [
+      product.name,
+      formatter.formatMoney(product.totalCost),
+      formatter.formatMoney(product.sellingPrice),
+      renderProfit(product.profit, formatter),
+      formatter.formatNumber(product.finishedStock),
+      formatter.formatMoney(product.stockValue),
+    ],
+  };
+}
+
+function buildBreakdownRows(
+  product: CostedProduct,
+  materialsById: ReadonlyMap<string, Material>,
+  formatter: NumberFormatter,
+): TableRow[] {
+  const { formatMoney } = formatter;
+  const materialRows = product.materialLines.map(({ materialId, quantity }): TableRow => {
+    const material = requireRecord(materialsById.get(materialId), materialId);
+    return {
+      kind: 'item',
+      cells: [
+        material.name,
+        formatter.formatQuantity(quantity, material.unitLabel),
+        formatter.formatMaterialPrice(material, material.unitLabel),
+        formatter.formatLineCost(material, quantity),
+      ],
+    };
+  });
+  const otherCostRows = product.otherCosts.map(({ label, amount }): TableRow => ({
+    kind: 'item',
+    cells: [label, '', '', formatMoney(amount)],
+  }));
+  const duration = text.minutes(formatter.formatNumber(product.productionMinutes));
+  const hourlyRate = text.hourlyRate(formatMoney(product.hourlyRate));
+  const profitLabel =
+    product.marginRate === null
+      ? text.profit
+      : text.profitWithMargin(formatter.formatPercent(product.marginRate));
+  return [
+    { kind: 'subtotal', cells: [text.materials, '', '', formatMoney(product.materialCost)] },
+    ...materialRows,
+    { kind: 'subtotal', cells: [text.labor, duration, hourlyRate, formatMoney(product.laborCost)] },
+    { kind: 'subtotal', cells: [text.otherCosts, '', '', formatMoney(product.otherCost)] },
+    ...otherCostRows,
+    { kind: 'total', cells: [text.totalCost, '', '', formatMoney(product.totalCost)] },
+    { cells: [text.sellingPrice, '', '', formatMoney(product.sellingPrice)] },
+    { kind: 'total', cells: [profitLabel, '', '', renderProfit(product.profit, formatter)] },
+  ];
+}
+
+/** The name is a column heading, so that it repeats when a long breakdown continues on a new page. */
+function renderBreakdown(productName: string, rows: readonly TableRow[]): Html {
+  const columns: TableColumn[] = [
+    { heading: html`<h3>${productName}</h3>`, kind: 'text' },
+    { heading: text.quantity, kind: 'quantity' },
+    { heading: text.rate, kind: 'quantity' },
+    { heading: pdfText.amount, kind: 'number' },
+  ];
+  return html`<section class="breakdown">${renderTable(columns, rows)}</section>`;
+}
+
+function buildContent(data: AppData, formatter: NumberFormatter): PdfContent {
+  const materialsById = indexById(data.materials);
+  const products = sortByName(data.products).map((product): CostedProduct => {
+    const pricing = calculateProductPricing(product, materialsById);
+    return { ...product, ...pricing, stockValue: pricing.totalCost * product.finishedStock };
+  });
+  const totalStock = formatter.formatNumber(
+    sumAmounts(products.map((product) => product.finishedStock)),
+  );
+  const totalValue = formatter.formatMoney(
+    sumAmounts(products.map(({ stockValue }) => stockValue)),
+  );
+  return {
+    title: text.title,
+    figures: [
+      { label: text.productCount, value: formatter.formatNumber(products.length) },
+      { label: text.pieceCount, value: totalStock },
+      { label: text.stockValue, value: totalValue },
+    ],
+    body: [
+      renderTable(OVERVIEW_COLUMNS, [
+        ...products.map((product) => buildOverviewRow(product, formatter)),
+        { kind: 'total', cells: [pdfText.total, '', '', '', totalStock, totalValue] },
+      ]),
+      renderNote(text.costingNote),
+      html`<h2>${text.breakdownTitle}</h2>`,
+      products.map((product) =>
+        renderBreakdown(product.name, buildBreakdownRows(product, materialsById, formatter)),
+      ),
+    ],
+  };
+}
+
+export function exportProductCostsPdf(
+  adapters: PlatformAdapters,
+  data: AppData,
+): Promise<ExportedFile> {
+  return exportPdf(adapters, data.settings, 'product-costs', (formatter) =>
+    buildContent(data, formatter),
+  );
+}
