@@ -1,0 +1,41 @@
+import { buildHoopsShop } from '@test/builders';
+
+import { exportProductCostsPdf } from '../productCostsPdf';
+import { capturePdf } from './exportHelpers';
+
+async function captureRows(product) {
+  const data = buildHoopsShop({ product });
+  return (await capturePdf((adapters) => exportProductCostsPdf(adapters, data))).rows;
+}
+
+describe('exportProductCostsPdf', () => {
+  it('opens with cost, price, profit, stock and stock value, and their total', async () => {
+    const rows = await captureRows({ finishedStock: 2 });
+
+    expect(rows.slice(0, 2)).toEqual([
+      ['Silver hoops', '$17.50', '$40.00', '$22.50', '2', '$35.00'],
+      ['Total', '2', '$35.00'],
+    ]);
+  });
+
+  it('breaks each product down to its lines', async () => {
+    const rows = await captureRows({ sellingPrice: 4000 });
+
+    expect(rows.slice(2)).toEqual([
+      ['Materials', '$6.00'],
+      ['Silver wire', '3 m', '$2.00 / m', '$6.00'],
+      ['Labor', '30 min', '$20.00 / hour', '$10.00'],
+      ['Other costs', '$1.50'],
+      ['Packaging', '$1.50'],
+      ['Total cost', '$17.50'],
+      ['Selling price', '$40.00'],
+      ['Profit (56% margin)', '$22.50'],
+    ]);
+  });
+
+  it('shows a loss and no margin at price 0', async () => {
+    const rows = await captureRows({ sellingPrice: 0 });
+
+    expect(rows.at(-1)).toEqual(['Profit', '−$17.50']);
+  });
+});
