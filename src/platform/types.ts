@@ -44,6 +44,8 @@ export interface ImagePicker {
   pickFromLibrary(maxCount: number): Promise<ImagePickResult>;
   /** Returns, once, the URIs of a pick during which Android destroyed the activity. */
   takePendingUris(): Promise<string[]>;
+  /** Deletes the picker's temporary copy, which still holds any GPS metadata. Never rejects. */
+  releaseImage(uri: string): Promise<void>;
 }
 
 export interface JpegImage {

@@ -1,0 +1,8 @@
+import { getLocales } from 'expo-localization';
+
+import type { DeviceLocale } from './types';
+
+export function getDeviceLocale(): DeviceLocale {
+  const [{ languageTag, regionCode, currencyCode, decimalSeparator }] = getLocales();
+  return { languageTag, regionCode, currencyCode, decimalSeparator: decimalSeparator ?? '.' };
+}
