@@ -1,0 +1,7 @@
+import { useContext, type Context } from 'react';
+
+export function useRequiredContext<T>(context: Context<T | null>): T {
+  const value = useContext(context);
+  if (value === null) throw new Error('context is null: the component is outside AppProviders');
+  return value;
+}

@@ -1,0 +1,108 @@
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createThemedStyles } from '@/ui/theme';
+import { layout, radii, spacing } from '@/ui/tokens';
+import { inputFont } from '@/ui/typography';
+import { useStackedLayout } from '@/ui/useStackedLayout';
+
+import { SecondaryText } from './SecondaryText';
+import { ThemedText } from './ThemedText';
+
+const MIN_FIELD_WIDTH = 96;
+/** Fits inside a card on the narrowest window that does not stack. */
+const MAX_RESERVED_WIDTH = 280;
+
+const IsInRowContext = createContext(false);
+
+/** Fields side by side. They wrap when a value needs more width, and stack in a stacked layout. */
+export function FieldRow({ children }: { children: ReactNode }): ReactElement {
+  const styles = useFieldStyles();
+  const isStacked = useStackedLayout();
+  return (
+    <IsInRowContext value={!isStacked}>
+      <View style={isStacked ? styles.stack : styles.row}>{children}</View>
+    </IsInRowContext>
+  );
+}
+
+export interface FieldContainerProps {
+  /** The visible label, which the control also uses as its accessibility label. */
+  label: string;
+  isLabelHidden?: boolean;
+  error?: string;
+  hint?: string;
+  /** The width below which the field moves to its own line of a `FieldRow`. */
+  minWidth?: number;
+}
+
+export function FieldContainer({
+  label,
+  isLabelHidden = false,
+  error,
+  hint,
+  minWidth = 0,
+  children,
+}: FieldContainerProps & { children: ReactNode }): ReactElement {
+  const styles = useFieldStyles();
+  const isInRow = useContext(IsInRowContext);
+  const rowStyle = {
+    flex: 1,
+    minWidth: Math.min(MAX_RESERVED_WIDTH, Math.max(MIN_FIELD_WIDTH, minWidth)),
+  };
+  return (
+    <View style={[styles.container, isInRow && rowStyle]}>
+      {!isLabelHidden && (
+        <ThemedText variant="label" aria-hidden>
+          {label}
+        </ThemedText>
+      )}
+      {children}
+      {error !== undefined && <FieldError message={error} />}
+      {error === undefined && hint !== undefined && (
+        <SecondaryText variant="caption">{hint}</SecondaryText>
+      )}
+    </View>
+  );
+}
+
+export function FieldError({ message }: { message: string }): ReactElement {
+  return (
+    <ThemedText variant="caption" color="error" role="alert">
+      {message}
+    </ThemedText>
+  );
+}
+
+export const useFieldStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    columnGap: spacing.sm,
+    rowGap: spacing.md,
+  },
+  stack: { gap: spacing.md },
+  container: { gap: 6 },
+  box: {
+    minHeight: layout.fieldHeight,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.field,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.surface,
+  },
+  focusedBox: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
+  invalidBox: { borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}` },
+  input: {
+    ...inputFont,
+    flex: 1,
+    minWidth: 0,
+    minHeight: layout.minTouchSize,
+    padding: 0,
+    color: colors.textPrimary,
+  },
+}));

@@ -1,0 +1,39 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '@/ui/theme';
+import { toneColorNames, type Tone } from '@/ui/tokens';
+
+import { ThemedIcon } from './ThemedIcon';
+
+const BRAND_COLOR_NAMES = { foreground: 'accent', background: 'primaryContainer' } as const;
+
+export interface IconTileProps {
+  icon: LucideIcon;
+  /** Defaults to the brand colors. */
+  tone?: Tone;
+  size?: number;
+}
+
+export function IconTile({ icon, tone, size = 56 }: IconTileProps): ReactElement {
+  const { colors } = useTheme();
+  const { foreground, background } = tone ? toneColorNames[tone] : BRAND_COLOR_NAMES;
+  return (
+    <View
+      style={[
+        styles.tile,
+        {
+          width: size,
+          height: size,
+          borderRadius: size * 0.28,
+          backgroundColor: colors[background],
+        },
+      ]}
+    >
+      <ThemedIcon icon={icon} color={foreground} size={size / 2} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ tile: { alignItems: 'center', justifyContent: 'center' } });

@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { layoutStyles } from '@/ui/theme';
+import { layout, spacing } from '@/ui/tokens';
+
+import { ThemedText } from './ThemedText';
+
+/** At a larger scale, a one-word title no longer fits beside the action on a small phone. */
+const MAX_TITLE_FONT_SCALE = 1.4;
+
+interface ScreenHeaderProps {
+  title: string;
+  action?: ReactNode;
+  /** Controls pinned under the title, such as a search field. */
+  children?: ReactNode;
+}
+
+/** The large title of a tab. */
+export function ScreenHeader({ title, action, children }: ScreenHeaderProps): ReactElement {
+  return (
+    <View style={[layoutStyles.contentColumn, styles.header]}>
+      <View style={styles.titleRow}>
+        <ThemedText
+          variant="tabTitle"
+          role="heading"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          style={layoutStyles.fill}
+        >
+          {title}
+        </ThemedText>
+        {action}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: spacing.sm, paddingBottom: spacing.md, gap: spacing.md },
+  titleRow: {
+    minHeight: layout.minTouchSize,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+});

@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/ui/tokens';
+import { useStackedLayout } from '@/ui/useStackedLayout';
+
+const MIN_MAIN_WIDTH = 116;
+
+interface SplitRowProps {
+  children: ReactNode;
+  trailing?: ReactNode;
+}
+
+/** Main content beside trailing content, which moves below it when the two do not fit. */
+export function SplitRow({ children, trailing }: SplitRowProps): ReactElement {
+  const isStacked = useStackedLayout();
+  return (
+    <View style={styles.row}>
+      <View style={[styles.main, isStacked && styles.stackedMain]}>{children}</View>
+      {trailing ? (
+        <View style={isStacked ? styles.stackedTrailing : styles.trailing}>{trailing}</View>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  main: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_MAIN_WIDTH },
+  stackedMain: { flexBasis: '100%' },
+  trailing: { maxWidth: '100%', marginLeft: 'auto', alignItems: 'flex-end', gap: spacing.xs },
+  stackedTrailing: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+});

@@ -1,0 +1,51 @@
+import { useRef } from 'react';
+import type { FieldValues } from 'react-hook-form';
+
+import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
+import { useAdapters } from '@/providers/StoreProvider';
+import { useShowToast, type ToastMessage } from '@/providers/ToastProvider';
+
+import {
+  useValidatedForm,
+  type ValidatedForm,
+  type ValidatedFormOptions,
+} from './useValidatedForm';
+
+interface ModalFormOptions<Values extends FieldValues, Output> extends Omit<
+  ValidatedFormOptions<Values, Output>,
+  'save'
+> {
+  /** Can resolve to a toast to show after the screen closes. */
+  save: (output: Output) => Promise<ToastMessage | void>;
+}
+
+interface ModalForm<Values extends FieldValues, Output> extends ValidatedForm<Values, Output> {
+  hasUnsavedChanges: boolean;
+  /** Closes the screen without asking about unsaved changes. */
+  closeForm: () => void;
+}
+
+/** A form that is a whole route: it saves once, then closes, and asks before discarding input. */
+export function useModalForm<Values extends FieldValues, Output>({
+  save,
+  ...formOptions
+}: ModalFormOptions<Values, Output>): ModalForm<Values, Output> {
+  const adapters = useAdapters();
+  const showToast = useShowToast();
+  const isSavedRef = useRef(false);
+
+  async function saveAndClose(output: Output): Promise<void> {
+    if (isSavedRef.current) return;
+    const toast = await save(output);
+    isSavedRef.current = true;
+    closeForm();
+    if (toast) showToast(toast);
+    else adapters.playHaptic('success');
+  }
+
+  const { form, submitForm } = useValidatedForm({ ...formOptions, save: saveAndClose });
+  const hasUnsavedChanges = form.formState.isDirty;
+  const closeForm = useUnsavedChangesGuard(hasUnsavedChanges);
+
+  return { form, submitForm, hasUnsavedChanges, closeForm };
+}

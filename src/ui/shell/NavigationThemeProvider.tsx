@@ -1,0 +1,44 @@
+import { DefaultTheme, ThemeProvider, type Theme } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import * as SystemUI from 'expo-system-ui';
+import { useEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
+
+import { useTheme } from '@/ui/theme';
+import { typography } from '@/ui/typography';
+
+const TITLE_FONT = {
+  fontFamily: typography.sectionTitle.fontFamily,
+  fontWeight: 'normal',
+} as const;
+
+/** Applies the app's colors and font to the native headers, the status bar and the root view. */
+export function NavigationThemeProvider({ children }: PropsWithChildren): ReactElement {
+  const { colors, isDark } = useTheme();
+
+  useEffect(() => {
+    void SystemUI.setBackgroundColorAsync(colors.background);
+  }, [colors]);
+
+  const theme = useMemo(
+    (): Theme => ({
+      dark: isDark,
+      fonts: { ...DefaultTheme.fonts, medium: TITLE_FONT, bold: TITLE_FONT },
+      colors: {
+        primary: colors.primary,
+        background: colors.background,
+        card: colors.background,
+        text: colors.textPrimary,
+        border: colors.divider,
+        notification: colors.error,
+      },
+    }),
+    [colors, isDark],
+  );
+
+  return (
+    <ThemeProvider value={theme}>
+      <StatusBar style="auto" />
+      {children}
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,30 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactElement } from 'react';
+
+import { useStoreSelector } from '@/providers/StoreProvider';
+import { LoadFailureScreen } from '@/ui/recovery/LoadFailureScreen';
+import { fontAssets } from '@/ui/typography';
+
+import { DialogViewport } from './DialogViewport';
+import { NavigationThemeProvider } from './NavigationThemeProvider';
+import { RootNavigator } from './RootNavigator';
+
+/** Keeps the splash screen until the fonts and data load. No screen mounts over unreadable data. */
+export function StartupGate(): ReactElement | null {
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const loadStatus = useStoreSelector((state) => state.loadStatus);
+  const isStarting = loadStatus === 'loading' || (!areFontsLoaded && !fontError);
+
+  useEffect(() => {
+    if (!isStarting) SplashScreen.hide();
+  }, [isStarting]);
+
+  if (isStarting) return null;
+  return (
+    <NavigationThemeProvider>
+      {loadStatus === 'ready' ? <RootNavigator /> : <LoadFailureScreen />}
+      <DialogViewport />
+    </NavigationThemeProvider>
+  );
+}

@@ -1,0 +1,15 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+
+import { TabBar } from './TabBar';
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tabs.Screen name="index" />
+      <Tabs.Screen name="materials" />
+      <Tabs.Screen name="products" />
+      <Tabs.Screen name="shopping" />
+    </Tabs>
+  );
+}
