@@ -1,4 +1,10 @@
-import type { ChangeEvent, CSSProperties, ReactElement } from 'react';
+import {
+  useLayoutEffect,
+  useRef,
+  type ChangeEvent,
+  type CSSProperties,
+  type ReactElement,
+} from 'react';
 import { View } from 'react-native';
 
 import type { DatePickerProps } from '@/platform/types';
@@ -20,6 +26,13 @@ export function BrowserDatePicker({
   onChange,
   renderField,
 }: DatePickerProps): ReactElement {
+  const fieldRef = useRef<HTMLDivElement>(null);
+
+  // A query by label also matches hidden elements, so only the input keeps its label.
+  useLayoutEffect(() => {
+    fieldRef.current?.querySelector('[aria-label]')?.removeAttribute('aria-label');
+  });
+
   function handleChange({ target }: ChangeEvent<HTMLInputElement>): void {
     // Typing can clear the input or exceed `max`, which a phone's picker cannot.
     if (target.validity.valid) onChange(target.value);
@@ -27,7 +40,7 @@ export function BrowserDatePicker({
 
   return (
     <View>
-      <div inert aria-hidden style={{ display: 'contents' }}>
+      <div ref={fieldRef} inert aria-hidden style={{ display: 'contents' }}>
         {renderField(() => undefined)}
       </div>
       <input

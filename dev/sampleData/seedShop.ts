@@ -6,6 +6,7 @@ import { createPersistence } from '@/services/persistence/persistence';
 import { generateShop } from '../../bench/generateShop';
 import type { ShopName } from '../devOptions';
 import { buildEdgeShop } from './edgeShop';
+import { importSamplePhotos } from './samplePhotos';
 import { buildSampleShop } from './sampleShop';
 
 type SeededShopName = Exclude<ShopName, 'dev'>;
@@ -14,7 +15,7 @@ async function buildShop(shopName: SeededShopName, adapters: PlatformAdapters): 
   const today = adapters.getCurrentTime();
   switch (shopName) {
     case 'sample':
-      return buildSampleShop(today, {});
+      return buildSampleShop(today, await importSamplePhotos(adapters));
     case 'edge':
       return buildEdgeShop(today);
     case 'small':
