@@ -29,7 +29,8 @@ const nameSchema = createTextSchema(FIELD_BOUNDS.nameLength).regex(/\S/);
 const platformSchema = createTextSchema(FIELD_BOUNDS.platformLength);
 const amountSchema = z.int().min(0).max(FIELD_BOUNDS.amount);
 const quantitySchema = createDecimalSchema(FIELD_BOUNDS.quantity, FIELD_BOUNDS.quantityDecimals);
-const timestampSchema = z.iso.datetime({ offset: true });
+/** ISO 8601 allows any number of fractional digits, so the length needs its own bound. */
+const timestampSchema = z.iso.datetime({ offset: true }).max(40);
 /** `yyyy-MM-dd` in local time. */
 const dateKeySchema = z.iso.date();
 

@@ -14,9 +14,22 @@ export const MAX_CHUNK_LENGTHS: Record<CollectionName, number> = {
 /** A new chunk is filled to this share of its maximum, which leaves room for later insertions. */
 const FILL_FACTOR = 0.8;
 
+/** Returns the length at which the chunk at `offset` ends before `nextRecord`, if that remains. */
+function getAlignedLength(
+  records: Chunk,
+  offset: number,
+  savedLength: number,
+  nextRecord: object,
+): number {
+  if (records[offset + savedLength] === nextRecord) return savedLength;
+  const nextIndex = records.indexOf(nextRecord);
+  return nextIndex === -1 ? savedLength : nextIndex - offset;
+}
+
 /**
- * Splits `records` into chunks of at most `maxLength`. A chunk ends where the next of `savedChunks`
- * starts when possible, so an insertion or deletion does not shift every later chunk.
+ * Splits `records` into chunks of 1 to `maxLength` records. A chunk ends where the next of
+ * `savedChunks` starts, so an insertion or deletion does not shift every later chunk. A full chunk
+ * passes its excess to the next one, and an emptied chunk takes one record from it.
  */
 export function splitIntoChunks(
   records: Chunk,
@@ -26,11 +39,13 @@ export function splitIntoChunks(
   const chunks: Chunk[] = [];
   let offset = 0;
   while (offset < records.length) {
-    const boundaryRecord = savedChunks[chunks.length + 1]?.[0];
-    const candidates = records.slice(offset, offset + maxLength + 1);
-    const boundaryIndex = boundaryRecord ? candidates.indexOf(boundaryRecord) : -1;
-    const chunkLength = boundaryIndex > 0 ? boundaryIndex : Math.floor(maxLength * FILL_FACTOR);
-    chunks.push(candidates.slice(0, chunkLength));
+    const savedLength = savedChunks[chunks.length]?.length ?? 0;
+    const nextRecord = savedChunks[chunks.length + 1]?.[0];
+    const preferredLength = nextRecord
+      ? getAlignedLength(records, offset, savedLength, nextRecord)
+      : Math.floor(maxLength * FILL_FACTOR);
+    const chunkLength = Math.min(Math.max(preferredLength, 1), maxLength);
+    chunks.push(records.slice(offset, offset + chunkLength));
     offset += chunkLength;
   }
   return chunks;

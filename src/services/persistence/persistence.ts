@@ -85,6 +85,8 @@ export function createPersistence(storage: KeyValueStorage): Persistence {
 
   return {
     async loadData() {
+      // If the read fails, the next save must not assume that any stored chunk is intact.
+      savedSnapshot = null;
       savedSnapshot = await readSnapshot(storage);
       return savedSnapshot?.data ?? null;
     },
