@@ -15,33 +15,52 @@ const AFFIXED_NUMBER = /^([^\d.,]\D*?)??([.,]?\d[\d.,']*)(\D*)$/;
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([.,'])(?:(?:\d{3}\1)*|(?:\d{2}\1)*)\d{3}$/;
 /** One mark before exactly three digits: a thousands group or three decimals. */
 const SINGLE_GROUP = /^([1-9]\d*)([.,])(\d{3})$/;
+/** The dot in "Rs.50" ends the abbreviation; the dot in "$.50" is a decimal mark. */
+const ABBREVIATED_PREFIX = /^(\D*[\p{L}\p{M}/])\./u;
+/** A symbol with a region, as in US$ or $ CA. */
+const QUALIFIED_SYMBOL = /^(?:[a-z]{1,2}[$£¥]|[$£¥][a-z]{2})$/;
 
-const CURRENCY_SYMBOLS = new Set(
-  CURRENCIES.flatMap(({ code, symbol, nativeSymbol }) => [code, symbol, nativeSymbol]).map(
-    getSymbolKey,
+/** The code of zero in Arabic, Persian, Devanagari, Bengali and Burmese, as keypads type them. */
+const NATIVE_ZERO_CODES = [0x660, 0x6f0, 0x966, 0x9e6, 0x1040];
+const ASCII_EQUIVALENTS = new Map<string, string>([
+  ...Object.entries({ '٫': '.', '。': '.', '、': ',', '٬': "'", '’': "'" }),
+  ...NATIVE_ZERO_CODES.flatMap((zeroCode) =>
+    Array.from('0123456789', (digit, index): [string, string] => [
+      String.fromCharCode(zeroCode + index),
+      digit,
+    ]),
   ),
+]);
+
+/** In common use, but absent from the currency table. */
+const INFORMAL_SYMBOLS = ['円', '元', '원', 'Fr.', 'TL'];
+const CURRENCY_SYMBOLS = new Set(
+  CURRENCIES.flatMap(({ code, symbol, nativeSymbol }) => [code, symbol, nativeSymbol])
+    .concat(INFORMAL_SYMBOLS)
+    .map(getSymbolKey),
 );
 
 function getSymbolKey(symbol: string): string {
   return normalizeCharacters(symbol).toLowerCase().replaceAll('.', '');
 }
 
-/** Removes spaces and maps full-width and Arabic-Indic digits and marks to ASCII. */
+/** Removes spaces and direction marks, and maps full-width and native digits and marks to ASCII. */
 function normalizeCharacters(text: string): string {
-  return text
-    .normalize('NFKC')
+  // NFKC is limited to the full-width block, because it would also turn 5² into 52.
+  const narrowText = text
     .replace(/[\s\u200e\u200f]/g, '')
-    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
-    .replaceAll('٫', '.')
-    .replace(/[’٬]/g, "'");
+    .replace(/[\uff00-\uffef]/g, (character) => character.normalize('NFKC'));
+  return Array.from(narrowText, (character) => ASCII_EQUIVALENTS.get(character) ?? character).join(
+    '',
+  );
 }
 
 function isCurrencyAffix(prefix: string, suffix: string): boolean {
-  // One letter after a number is more often a magnitude (5k) or a unit than a currency symbol.
-  if (/^[a-z]$/i.test(suffix)) return false;
-  return [prefix, suffix].every(
-    (affix) => affix === '' || CURRENCY_SYMBOLS.has(getSymbolKey(affix)),
-  );
+  // One letter after a number is more often a magnitude (5k, 5k$) or a unit than a currency.
+  if (/^[a-z]$|^[km]\W$/i.test(suffix)) return false;
+  return [prefix, suffix]
+    .map(getSymbolKey)
+    .every((key) => key === '' || CURRENCY_SYMBOLS.has(key) || QUALIFIED_SYMBOL.test(key));
 }
 
 /** Returns the digits of a plain or well-grouped integer, or null. */
@@ -58,6 +77,7 @@ function parseSingleGroup(
   const groupingMark = decimalSeparator === ',' ? '.' : ',';
   const allowsThreeDecimals = maxDecimals >= 3;
   if (mark !== groupingMark) {
+    // Even 1.500 is refused, since it could be another locale's spelling of 1500.
     if (!allowsThreeDecimals) return { status: 'tooManyDecimals' };
     return { status: 'ok', value: Big(`${integerDigits}.${fractionDigits}`) };
   }
@@ -104,8 +124,7 @@ export function parseNumberText(
   if (normalizedText === '') return { status: 'empty' };
   if (/^\D*[-−–]\D*\d/.test(normalizedText)) return { status: 'negative' };
 
-  // The dot in "Rs.50" ends the abbreviation; the dot in "$.50" is a decimal mark.
-  const match = AFFIXED_NUMBER.exec(normalizedText.replace(/^([a-z]+\/?)\./i, '$1'));
+  const match = AFFIXED_NUMBER.exec(normalizedText.replace(ABBREVIATED_PREFIX, '$1'));
   const [, prefix = '', digits, suffix = ''] = match ?? [];
   if (digits === undefined || !isCurrencyAffix(prefix, suffix)) return { status: 'invalid' };
   return parseDigits(digits, decimalSeparator, maxDecimals);

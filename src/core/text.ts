@@ -1,6 +1,18 @@
 const COMBINING_DIACRITICS = /[\u0300-\u036f]/g;
-const TYPOGRAPHIC_APOSTROPHES = /[‘’]/g;
-const TYPOGRAPHIC_QUOTES = /[“”]/g;
+const NON_ASCII_CHARACTERS = /[\u0080-\uffff]/g;
+
+/** Letters that Unicode does not decompose, and the curly quotes that phone keyboards insert. */
+const ASCII_EQUIVALENTS: Record<string, string> = {
+  Æ: 'AE',
+  Œ: 'OE',
+  Đ: 'D',
+  Ł: 'L',
+  Ø: 'O',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+};
 
 const nameCollator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
 
@@ -36,12 +48,14 @@ export function deduplicateLabels(labels: readonly string[]): string[] {
   return [...labelsByKey.values()];
 }
 
-/** Folds case, accents, character width and the curly quotes that phone keyboards insert. */
+/**
+ * Folds case, accents, character width and curly quotes. The result is in upper case, where ß and
+ * ss, ı and i, and ς and σ are equal.
+ */
 export function normalizeSearchText(text: string): string {
   return text
-    .toLowerCase()
     .normalize('NFKD')
+    .toUpperCase()
     .replace(COMBINING_DIACRITICS, '')
-    .replace(TYPOGRAPHIC_APOSTROPHES, "'")
-    .replace(TYPOGRAPHIC_QUOTES, '"');
+    .replace(NON_ASCII_CHARACTERS, (character) => ASCII_EQUIVALENTS[character] ?? character);
 }

@@ -1,3 +1,5 @@
+import Big from 'big.js';
+
 import { findCurrency } from '@/core/currencies';
 import { calculateQuantityCost, type MaterialPrice } from '@/core/materialPrice';
 import { formatPlainMoney, roundToMinorUnits } from '@/core/money';
@@ -44,14 +46,34 @@ export interface NumberFormatter {
   formatDecimalInput(value: number): string;
 }
 
-function addSign(value: number, absoluteText: string): string {
-  return value < 0 ? MINUS_SIGN + absoluteText : absoluteText;
+type NumberLocale = Pick<DeviceLocale, 'languageTag' | 'decimalSeparator'>;
+
+function swapSeparators(text: string): string {
+  return text.replace(/(\d)([.,])(?=\d)/g, (_, digit, mark) => digit + (mark === '.' ? ',' : '.'));
+}
+
+/**
+ * Returns a function that formats with Intl, then swaps dot and comma if the phone's
+ * `decimalSeparator` is not that of its language. iOS lets the user set the two apart.
+ */
+function createLocaleFormat(
+  { languageTag, decimalSeparator }: NumberLocale,
+  options: Intl.NumberFormatOptions,
+): (value: number) => string {
+  const intlFormat = new Intl.NumberFormat(languageTag, options);
+  const sampleText = new Intl.NumberFormat(languageTag).format(0.5);
+  const requiresSwap = swapSeparators(sampleText) === `0${decimalSeparator}5`;
+  return (value) => {
+    const text = intlFormat.format(Math.abs(value));
+    return (value < 0 ? MINUS_SIGN : '') + (requiresSwap ? swapSeparators(text) : text);
+  };
 }
 
 export function createNumberFormatter(
-  { languageTag, decimalSeparator }: Pick<DeviceLocale, 'languageTag' | 'decimalSeparator'>,
+  locale: NumberLocale,
   { currencyCode, currencyDecimals }: Pick<Settings, 'currencyCode' | 'currencyDecimals'>,
 ): NumberFormatter {
+  const { decimalSeparator } = locale;
   const minorUnitsPerMajorUnit = 10 ** currencyDecimals;
   const fallbackSymbol = findCurrency(currencyCode)?.symbol ?? currencyCode;
 
@@ -60,32 +82,22 @@ export function createNumberFormatter(
     minDecimals: number,
     maxDecimals: number,
   ): (value: number) => string {
-    const intlFormat = new Intl.NumberFormat(languageTag, {
+    const formatCurrency = createLocaleFormat(locale, {
       style: 'currency',
       currency: currencyCode,
       minimumFractionDigits: minDecimals,
       maximumFractionDigits: maxDecimals,
     });
-    return (value) =>
-      addSign(
-        value,
-        intlFormat.format(Math.abs(value)).replace(currencyCode, () => fallbackSymbol),
-      );
+    return (value) => formatCurrency(value).replace(currencyCode, () => fallbackSymbol);
   }
 
   const formatStandardCurrency = createCurrencyFormat(currencyDecimals, currencyDecimals);
   const formatPreciseCurrency = createCurrencyFormat(currencyDecimals, MAX_DISPLAY_DECIMALS);
   const formatShortCurrency = createCurrencyFormat(0, 3);
-  const decimalFormat = new Intl.NumberFormat(languageTag, {
-    maximumFractionDigits: MAX_DISPLAY_DECIMALS,
-  });
+  const formatNumber = createLocaleFormat(locale, { maximumFractionDigits: MAX_DISPLAY_DECIMALS });
 
   function formatMoney(amount: number): string {
     return formatStandardCurrency(amount / minorUnitsPerMajorUnit);
-  }
-
-  function formatNumber(value: number): string {
-    return addSign(value, decimalFormat.format(Math.abs(value)));
   }
 
   function formatQuantity(quantity: number, unitLabel: string): string {
@@ -107,7 +119,7 @@ export function createNumberFormatter(
     formatQuantity,
     formatSignedMoney: (amount) => (amount > 0 ? '+' : '') + formatMoney(amount),
     formatUnitCost: (price) => formatPreciseCost(price, 1),
-    formatPercent: (rate) => `${formatNumber(Math.round(rate * 100))}%`,
+    formatPercent: (rate) => `${formatNumber(Big(rate).times(100).round().toNumber())}%`,
     formatMoneyInput: (amount) => formatPlainMoney(amount, currencyDecimals, decimalSeparator),
     formatDecimalInput: (value) => formatPlainDecimal(value, decimalSeparator),
 
