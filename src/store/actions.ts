@@ -46,12 +46,18 @@ export interface AppActions {
   updateSettings(changedFields: Partial<Settings>): Promise<Commit>;
   saveFeeRule(feeRule: FeeRule, editedPlatform?: string): Promise<Commit>;
   deleteFeeRule(platform: string): Promise<Commit>;
-  /** Reverts `commit`, unless a later commit exists. */
+  /** Reverts `commit`, unless a later commit exists or `commit` changed the photos. */
   undoCommit(commit: Commit): Promise<Commit>;
   /** Keeps the purchase. Also works after a failed load. */
   replaceData(replacement: AppData): Promise<Commit>;
   /** Keeps the purchase. Also works after a failed load. */
   deleteAllData(): Promise<Commit>;
+}
+
+function revertCommit(data: AppData, { previousData, nextData }: Commit): AppData {
+  // The file of a dropped photo is already deleted, so its record must not come back.
+  const isRevertible = data === nextData && previousData.photos === nextData.photos;
+  return isRevertible ? previousData : data;
 }
 
 export function createActions(store: AppStore, adapters: PlatformAdapters): AppActions {
@@ -100,8 +106,7 @@ export function createActions(store: AppStore, adapters: PlatformAdapters): AppA
       commitChange((data) => saveFeeRule(data, feeRule, editedPlatform)),
     deleteFeeRule: (platform) => commitChange((data) => deleteFeeRule(data, platform)),
 
-    undoCommit: (commit) =>
-      commitChange((data) => (data === commit.nextData ? commit.previousData : data)),
+    undoCommit: (commit) => commitChange((data) => revertCommit(data, commit)),
     replaceData,
     deleteAllData: () => replaceData(createEmptyAppData(adapters.locale.currencyCode)),
   };

@@ -80,7 +80,15 @@ export function createAppStore(adapters: PlatformAdapters): AppStore {
         }),
 
       replaceData: (replacement) =>
-        enqueueTask(() => writeData(replaceAppData(getState().data, replacement))),
+        enqueueTask(async () => {
+          const { loadStatus, data } = getState();
+          const commit = await writeData(replaceAppData(data, replacement));
+          // After a failed load `data` does not list the photo files of the replaced records.
+          if (loadStatus === 'failed') {
+            await deleteOrphanedPhotoFiles(adapters.documentFiles, replacement.photos);
+          }
+          return commit;
+        }),
     };
   });
 }
