@@ -45,10 +45,11 @@ export function validateRecord<T>(schema: z.ZodType<T>, record: NoInfer<T>): T {
   return result.data;
 }
 
-/** Returns the fields of `editedValues` that differ from `initialValues`. */
+/** Returns the fields of `editedValues` that differ. A removed field is returned as undefined. */
 export function pickChangedFields<T extends object>(initialValues: T, editedValues: T): Partial<T> {
-  const changedEntries = Object.entries(editedValues).filter(
-    ([key, value]) => JSON.stringify(value) !== JSON.stringify(initialValues[key as keyof T]),
-  );
+  const keys = Object.keys({ ...initialValues, ...editedValues }) as (keyof T)[];
+  const changedEntries = keys
+    .filter((key) => JSON.stringify(editedValues[key]) !== JSON.stringify(initialValues[key]))
+    .map((key) => [key, editedValues[key]]);
   return Object.fromEntries(changedEntries) as Partial<T>;
 }

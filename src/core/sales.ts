@@ -31,7 +31,8 @@ export function recordSale(
   const product = getRecord(data.products, order.productId);
   const breakdown = calculateCostBreakdown(product, indexById(data.materials));
   const deductedCount = Math.min(pieceCount, product.finishedStock);
-  const newSales = splitAmount(order.feeAmount, pieceCount).map((feeAmount, index) =>
+  const orderFee = validateRecord(saleSchema.shape.feeAmount, order.feeAmount);
+  const newSales = splitAmount(orderFee, pieceCount).map((feeAmount, index) =>
     validateRecord(saleSchema, {
       ...order,
       id: generateId(),

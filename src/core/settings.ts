@@ -32,10 +32,12 @@ export function saveFeeRule(
   const { feeRules } = data.settings;
   const editedRule = findFeeRule(feeRules, editedPlatform);
   const supersededRule = findFeeRule(feeRules, feeRule.platform);
-  const nextRules = editedRule
-    ? feeRules.map((rule) => (rule === editedRule ? { ...feeRule } : rule))
-    : [...feeRules, { ...feeRule }];
-  return updateSettings(data, { feeRules: nextRules.filter((rule) => rule !== supersededRule) });
+  const retainedRules = feeRules.filter((rule) => rule === editedRule || rule !== supersededRule);
+  return updateSettings(data, {
+    feeRules: editedRule
+      ? retainedRules.map((rule) => (rule === editedRule ? feeRule : rule))
+      : [...retainedRules, feeRule],
+  });
 }
 
 export function deleteFeeRule(data: AppData, platform: string): AppData {
