@@ -19,11 +19,13 @@ export const materialsPdfText = {
 export const productCostsPdfText = {
   title: 'Product costs',
   productCount: 'Products listed',
-  pieceCount: 'Finished pieces in stock',
+  finishedStock: 'Finished pieces in stock',
   product: 'Product',
   cost: 'Cost',
   price: 'Price',
   profit: 'Profit',
+  margin: 'Margin',
+  noMargin: '–',
   stock: 'In stock',
   stockValue: 'Stock value at cost',
   costingNote:
@@ -38,7 +40,6 @@ export const productCostsPdfText = {
   otherCosts: 'Other costs',
   totalCost: 'Total cost',
   sellingPrice: 'Selling price',
-  profitWithMargin: (margin: string): string => `Profit (${margin} margin)`,
 };
 
 export const yearReportPdfText = {

@@ -48,7 +48,7 @@ export const PDF_STYLES = html`<style>
     font-size: 22pt;
   }
   h2 {
-    margin: 16pt 0 2pt;
+    margin: 16pt 0 4pt;
     font-size: 12pt;
   }
   h3 {
@@ -122,17 +122,20 @@ export const PDF_STYLES = html`<style>
     text-align: left;
     overflow-wrap: anywhere;
   }
+  .quantity {
+    width: 22%;
+  }
   td.number {
     white-space: nowrap;
   }
   .subtotal td {
-    font-weight: 600;
+    font-weight: 500;
   }
   .total {
     break-before: avoid;
   }
   .total td {
-    border-top: 1pt solid var(--primary);
+    border-top: 1.5pt solid var(--primary);
     border-bottom: 0;
     font-weight: 700;
   }
@@ -146,9 +149,6 @@ export const PDF_STYLES = html`<style>
     margin-bottom: 16pt;
   }
   .breakdown .text {
-    width: 46%;
-  }
-  .breakdown .quantity {
-    width: 20%;
+    width: 38%;
   }
 </style>`;

@@ -21,7 +21,13 @@ const OVERVIEW_COLUMNS: TableColumn[] = [
   { heading: text.cost, kind: 'number' },
   { heading: text.price, kind: 'number' },
   { heading: text.profit, kind: 'number' },
+  { heading: text.margin, kind: 'number' },
+];
+
+const STOCK_COLUMNS: TableColumn[] = [
+  { heading: text.product, kind: 'text' },
   { heading: text.stock, kind: 'number' },
+  { heading: text.cost, kind: 'number' },
   { heading: text.stockValue, kind: 'number' },
 ];
 
@@ -32,7 +38,17 @@ function buildOverviewRow(product: CostedProduct, formatter: NumberFormatter): T
       formatter.formatMoney(product.totalCost),
       formatter.formatMoney(product.sellingPrice),
       renderProfit(product.profit, formatter),
+      product.marginRate === null ? text.noMargin : formatter.formatPercent(product.marginRate),
+    ],
+  };
+}
+
+function buildStockRow(product: CostedProduct, formatter: NumberFormatter): TableRow {
+  return {
+    cells: [
+      product.name,
       formatter.formatNumber(product.finishedStock),
+      formatter.formatMoney(product.totalCost),
       formatter.formatMoney(product.stockValue),
     ],
   };
@@ -62,10 +78,6 @@ function buildBreakdownRows(
   }));
   const duration = text.minutes(formatter.formatNumber(product.productionMinutes));
   const hourlyRate = text.hourlyRate(formatMoney(product.hourlyRate));
-  const profitLabel =
-    product.marginRate === null
-      ? text.profit
-      : text.profitWithMargin(formatter.formatPercent(product.marginRate));
   return [
     { kind: 'subtotal', cells: [text.materials, '', '', formatMoney(product.materialCost)] },
     ...materialRows,
@@ -74,7 +86,7 @@ function buildBreakdownRows(
     ...otherCostRows,
     { kind: 'total', cells: [text.totalCost, '', '', formatMoney(product.totalCost)] },
     { cells: [text.sellingPrice, '', '', formatMoney(product.sellingPrice)] },
-    { kind: 'total', cells: [profitLabel, '', '', renderProfit(product.profit, formatter)] },
+    { kind: 'total', cells: [text.profit, '', '', renderProfit(product.profit, formatter)] },
   ];
 }
 
@@ -99,21 +111,27 @@ function buildContent(data: AppData, formatter: NumberFormatter): PdfContent {
     sumAmounts(products.map((product) => product.finishedStock)),
   );
   const totalValue = formatter.formatMoney(
-    sumAmounts(products.map(({ stockValue }) => stockValue)),
+    sumAmounts(products.map((product) => product.stockValue)),
   );
+  const overviewRows = products.map((product) => buildOverviewRow(product, formatter));
+  const stockRows = products
+    .filter((product) => product.finishedStock > 0)
+    .map((product) => buildStockRow(product, formatter));
   return {
     title: text.title,
     figures: [
       { label: text.productCount, value: formatter.formatNumber(products.length) },
-      { label: text.pieceCount, value: totalStock },
+      { label: text.finishedStock, value: totalStock },
       { label: text.stockValue, value: totalValue },
     ],
     body: [
-      renderTable(OVERVIEW_COLUMNS, [
-        ...products.map((product) => buildOverviewRow(product, formatter)),
-        { kind: 'total', cells: [pdfText.total, '', '', '', totalStock, totalValue] },
-      ]),
+      renderTable(OVERVIEW_COLUMNS, overviewRows),
       renderNote(text.costingNote),
+      html`<h2>${text.finishedStock}</h2>`,
+      renderTable(STOCK_COLUMNS, [
+        ...stockRows,
+        { kind: 'total', cells: [pdfText.total, totalStock, '', totalValue] },
+      ]),
       html`<h2>${text.breakdownTitle}</h2>`,
       products.map((product) =>
         renderBreakdown(product.name, buildBreakdownRows(product, materialsById, formatter)),

@@ -114,10 +114,10 @@ function renderExpenses(
     }));
   if (rows.length === 0) return [];
   const total = formatMoney(sumExpenses(expenses, category));
-  return [
-    html`<h2>${text.expenseTitles[category]}</h2>`,
+  return renderSection(
+    text.expenseTitles[category],
     renderTable(EXPENSE_COLUMNS, [...rows, { kind: 'total', cells: [pdfText.total, '', total] }]),
-  ];
+  );
 }
 
 function buildContent(data: AppData, yearKey: string, formatter: NumberFormatter): PdfContent {
