@@ -32,7 +32,8 @@ const unvalidatedRecordsSchema = z.custom<unknown[]>(Array.isArray, 'expected an
 const backupJsonSchema = z.object({
   manifest: z.object({
     schemaVersion: z.literal(SCHEMA_VERSION),
-    exportedAt: z.iso.datetime({ offset: true }),
+    // An import stores this value as `lastBackupAt`, which start-up validates.
+    exportedAt: settingsSchema.shape.lastBackupAt.unwrap(),
     counts: z.record(z.enum(COLLECTION_NAMES), z.int()),
   }),
   settings: backupSettingsSchema,

@@ -24,7 +24,7 @@ import {
 } from './zipReader';
 
 /** The progress fraction at which each phase ends. */
-const PHASE_ENDS = { openArchive: 0.15, verifyJson: 0.25, validateRecords: 0.5, verifyPhotos: 1 };
+const PHASE_ENDS = { openArchive: 0.3, verifyJson: 0.4, validateRecords: 0.6, verifyPhotos: 1 };
 
 export interface ArchivedPhoto {
   photo: Photo;

@@ -36,7 +36,10 @@ function indexByFileName<T>(
   return entriesByName;
 }
 
-/** Opens an archive whose declared sizes are within `BACKUP_LIMITS`. Inflates nothing. */
+/**
+ * Opens an archive whose declared sizes are within `BACKUP_LIMITS`. Inflates nothing, but JSZip
+ * blocks the thread for one pass over `bytes`.
+ */
 export async function openZipArchive(bytes: Uint8Array): Promise<ZipArchive> {
   const declaredEntries = indexByFileName(readZipDirectory(bytes), (entry) => entry.path);
   const zip = await JSZip.loadAsync(bytes, {

@@ -164,6 +164,10 @@ describe('a damaged backup', () => {
     ['a missing collection', (json) => delete json.expenses],
     ['fewer records than the manifest counts', (json) => json.sales.pop()],
     ['a repeated id', (json) => (json.manifest.counts.sales = json.sales.push(json.sales[0]))],
+    [
+      'an exportedAt too long to store',
+      (json) => (json.manifest.exportedAt = `2026-11-21T12:00:00.${'0'.repeat(30)}Z`),
+    ],
     ['a negative price', (json) => (json.materials[0].unitPrice = -1)],
     ['an amount in major units', (json) => (json.expenses[0].amount = 12.75)],
     ['a profit that does not add up', (json) => (json.sales[0].profit += 1)],

@@ -41,8 +41,8 @@ function zipAsMacOs(files) {
 /** A wrapping directory whose name is in a code page, not UTF-8. */
 function zipAsWindowsExplorer(files) {
   return zipFiles(
-    { ...mapPaths(files, (path) => `Café/${path}`), 'Café/photos/Thumbs.db': 'Explorer' },
-    { encodeFileName: (path) => Buffer.from(path, 'latin1') },
+    { ...mapPaths(files, (path) => `backup/${path}`), 'backup/photos/Thumbs.db': 'Explorer' },
+    { encodeFileName: (path) => Buffer.from(path.replace('backup', 'Café'), 'latin1') },
   );
 }
 
