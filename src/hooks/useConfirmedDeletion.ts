@@ -7,15 +7,18 @@ import { useAsyncHandler } from './useAsyncHandler';
 interface DeletionOptions {
   title: string;
   message: string;
+  /** Defaults to Delete. */
+  confirmLabel?: string;
   successText: string;
   deleteRecord: () => Promise<unknown>;
-  onDeleted: () => void;
+  onDeleted?: () => void;
 }
 
 /** Returns a handler that asks for confirmation, deletes, and reports the outcome in a toast. */
 export function useConfirmedDeletion({
   title,
   message,
+  confirmLabel = commonStrings.delete,
   successText,
   deleteRecord,
   onDeleted,
@@ -27,12 +30,12 @@ export function useConfirmedDeletion({
     const isConfirmed = await dialogs.requestConfirmation({
       title,
       message,
-      confirmLabel: commonStrings.delete,
+      confirmLabel,
       isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteRecord();
-    onDeleted();
+    onDeleted?.();
     showToast({ tone: 'success', text: successText });
   });
 }

@@ -105,6 +105,7 @@ export const radii = {
 
 export const layout = {
   screenPadding: 16,
+  rowPadding: 14,
   maxContentWidth: 640,
   minTouchSize: 48,
   fieldHeight: 50,

@@ -21,7 +21,7 @@ export interface ChipProps {
   accessibilityLabel?: string;
 }
 
-function Chip({
+export function Chip({
   label,
   onPress,
   isSelected = false,

@@ -1,14 +1,15 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles } from '@/ui/theme';
 import { layout, radii, spacing } from '@/ui/tokens';
-import { inputFont } from '@/ui/typography';
+import { inputFont, typography } from '@/ui/typography';
 import { useStackedLayout } from '@/ui/useStackedLayout';
 
 import { SecondaryText } from './SecondaryText';
 import { ThemedText } from './ThemedText';
 
+const LABEL_GAP = 6;
 const MIN_FIELD_WIDTH = 96;
 /** Fits inside a card on the narrowest window that does not stack. */
 const MAX_RESERVED_WIDTH = 280;
@@ -24,6 +25,13 @@ export function FieldRow({ children }: { children: ReactNode }): ReactElement {
       <View style={isStacked ? styles.stack : styles.row}>{children}</View>
     </IsInRowContext>
   );
+}
+
+/** Aligns a button with the inputs beside it, below their labels. */
+export function FieldRowAction({ children }: { children: ReactNode }): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const labelHeight = typography.label.lineHeight * fontScale + LABEL_GAP;
+  return <View style={{ marginTop: useStackedLayout() ? 0 : labelHeight }}>{children}</View>;
 }
 
 export interface FieldContainerProps {
@@ -66,7 +74,7 @@ export function FieldContainer({
   );
 }
 
-export function FieldError({ message }: { message: string }): ReactElement {
+function FieldError({ message }: { message: string }): ReactElement {
   return (
     <ThemedText variant="caption" color="error" role="alert">
       {message}
@@ -83,7 +91,7 @@ export const useFieldStyles = createThemedStyles((colors) => ({
     rowGap: spacing.md,
   },
   stack: { gap: spacing.md },
-  container: { gap: 6 },
+  container: { gap: LABEL_GAP },
   box: {
     minHeight: layout.fieldHeight,
     flexDirection: 'row',

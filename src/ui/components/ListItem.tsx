@@ -5,6 +5,7 @@ import { layoutStyles } from '@/ui/theme';
 import { layout, spacing } from '@/ui/tokens';
 
 import { SecondaryText } from './SecondaryText';
+import { SelectionMark } from './SelectionMark';
 import { SplitRow } from './SplitRow';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
@@ -21,7 +22,8 @@ export interface ListItemProps {
   accessory?: ReactNode;
   /** The text of `detail` and `trailing`, read after the title and subtitle in one focus stop. */
   accessibilityDetails?: (string | false | undefined)[];
-  /** Makes the row a checkbox. */
+  role?: 'button' | 'checkbox' | 'radio';
+  /** Shows a selection mark, for the roles `checkbox` and `radio`. */
   isChecked?: boolean;
   onPress?: () => void;
 }
@@ -34,6 +36,7 @@ export function ListItem({
   trailing,
   accessory,
   accessibilityDetails = [],
+  role = 'button',
   isChecked,
   onPress,
 }: ListItemProps): ReactElement {
@@ -41,6 +44,7 @@ export function ListItem({
   const style = [styles.item, subtitle !== undefined && styles.twoLineItem];
   const content = (
     <>
+      {isChecked !== undefined && <SelectionMark isChecked={isChecked} />}
       {leading}
       <View style={layoutStyles.fill}>
         <SplitRow trailing={trailing}>
@@ -62,7 +66,7 @@ export function ListItem({
   }
   return (
     <Touchable
-      role={isChecked === undefined ? 'button' : 'checkbox'}
+      role={role}
       aria-checked={isChecked}
       aria-label={label}
       onPress={() => onPress()}
@@ -79,7 +83,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingHorizontal: 14,
+    paddingHorizontal: layout.rowPadding,
     paddingVertical: 10,
   },
   twoLineItem: { minHeight: layout.listItemHeight },

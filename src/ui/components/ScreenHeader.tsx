@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { layoutStyles } from '@/ui/theme';
 import { layout, spacing } from '@/ui/tokens';
 
+import { SecondaryText } from './SecondaryText';
 import { ThemedText } from './ThemedText';
 
 /** At a larger scale, a one-word title no longer fits beside the action on a small phone. */
@@ -11,13 +12,19 @@ const MAX_TITLE_FONT_SCALE = 1.4;
 
 interface ScreenHeaderProps {
   title: string;
+  subtitle?: string;
   action?: ReactNode;
   /** Controls pinned under the title, such as a search field. */
   children?: ReactNode;
 }
 
 /** The large title of a tab. */
-export function ScreenHeader({ title, action, children }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({
+  title,
+  subtitle,
+  action,
+  children,
+}: ScreenHeaderProps): ReactElement {
   return (
     <View style={[layoutStyles.contentColumn, styles.header]}>
       <View style={styles.titleRow}>
@@ -31,6 +38,7 @@ export function ScreenHeader({ title, action, children }: ScreenHeaderProps): Re
         </ThemedText>
         {action}
       </View>
+      {subtitle !== undefined && <SecondaryText style={styles.subtitle}>{subtitle}</SecondaryText>}
       {children}
     </View>
   );
@@ -38,6 +46,7 @@ export function ScreenHeader({ title, action, children }: ScreenHeaderProps): Re
 
 const styles = StyleSheet.create({
   header: { paddingTop: spacing.sm, paddingBottom: spacing.md, gap: spacing.md },
+  subtitle: { marginTop: -spacing.md },
   titleRow: {
     minHeight: layout.minTouchSize,
     flexDirection: 'row',

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { layoutStyles } from '@/ui/theme';
 import { spacing } from '@/ui/tokens';
@@ -20,7 +20,6 @@ interface VirtualListProps<T> extends Pick<
   /** Splits the rows into one card per run of equal keys, each under its own header. */
   grouping?: { getGroupKey: (item: T) => string; renderHeader: (groupKey: string) => ReactElement };
   header?: ReactNode;
-  footer?: ReactNode;
   emptyState?: ReactNode;
   bottomInset?: number;
   ref?: Ref<FlashListRef<T>>;
@@ -33,7 +32,6 @@ export function VirtualList<T>({
   renderRow,
   grouping,
   header,
-  footer,
   emptyState,
   bottomInset = 0,
   ...listProps
@@ -48,7 +46,11 @@ export function VirtualList<T>({
     const isFirst = isGroupBoundary(item, items[index - 1]);
     return (
       <View style={layoutStyles.contentColumn}>
-        {isFirst && grouping?.renderHeader(grouping.getGroupKey(item))}
+        {isFirst && grouping && (
+          <View style={index > 0 && styles.laterGroupHeader}>
+            {grouping.renderHeader(grouping.getGroupKey(item))}
+          </View>
+        )}
         <CardSegment isFirst={isFirst} isLast={isGroupBoundary(item, items[index + 1])}>
           {renderRow(item)}
         </CardSegment>
@@ -62,7 +64,6 @@ export function VirtualList<T>({
       keyExtractor={getKey}
       renderItem={renderItem}
       ListHeaderComponent={<View style={layoutStyles.contentColumn}>{header}</View>}
-      ListFooterComponent={<View style={layoutStyles.contentColumn}>{footer}</View>}
       ListEmptyComponent={<View style={layoutStyles.contentColumn}>{emptyState}</View>}
       contentContainerStyle={{ paddingBottom: spacing.xl + bottomInset }}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
@@ -72,3 +73,5 @@ export function VirtualList<T>({
     />
   );
 }
+
+const styles = StyleSheet.create({ laterGroupHeader: { marginTop: spacing.md } });

@@ -54,15 +54,15 @@ export function FormNumberField<Values extends FieldValues, Output>({
   ...fieldProps
 }: FormFieldProps<Values, Output>): ReactElement {
   const inputProps = useFieldBinding({ control, name });
-  const { prefix = '', suffix = '' } = fieldProps;
+  const { prefix = '', suffix = '', minWidth = 0 } = fieldProps;
   return (
     <TextField
       keyboardType="decimal-pad"
       placeholder="0"
       selectTextOnFocus
-      minWidth={estimateFieldWidth(prefix + inputProps.value + suffix)}
       {...inputProps}
       {...fieldProps}
+      minWidth={Math.max(minWidth, estimateFieldWidth(prefix + inputProps.value + suffix))}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
@@ -25,19 +24,16 @@ interface ModalForm<Values extends FieldValues, Output> extends ValidatedForm<Va
   closeForm: () => void;
 }
 
-/** A form that is a whole route: it saves once, then closes, and asks before discarding input. */
+/** A form that is a whole route: it closes after saving, and asks before discarding input. */
 export function useModalForm<Values extends FieldValues, Output>({
   save,
   ...formOptions
 }: ModalFormOptions<Values, Output>): ModalForm<Values, Output> {
   const adapters = useAdapters();
   const showToast = useShowToast();
-  const isSavedRef = useRef(false);
 
   async function saveAndClose(output: Output): Promise<void> {
-    if (isSavedRef.current) return;
     const toast = await save(output);
-    isSavedRef.current = true;
     closeForm();
     if (toast) showToast(toast);
     else adapters.playHaptic('success');

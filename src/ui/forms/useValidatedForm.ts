@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -12,17 +13,20 @@ import type * as z from 'zod';
 import { useAsyncHandler } from '@/hooks/useAsyncHandler';
 import { useAdapters } from '@/providers/StoreProvider';
 
+/** Options for `setValue` that treat the change as if the user had typed it. */
+export const USER_EDIT = { shouldDirty: true, shouldValidate: true } as const;
+
 export interface ValidatedFormOptions<Values extends FieldValues, Output> {
   /** Lists the fields in screen order, which decides the error that receives the focus. */
   schema: z.ZodType<Output, Values>;
-  defaultValues: DefaultValues<Values>;
+  defaultValues: NoInfer<DefaultValues<Values>>;
   /** A rejection shows an error toast, and the form keeps its input. */
   save: (output: Output) => Promise<void>;
 }
 
 export interface ValidatedForm<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
-  /** Saves valid input, or focuses the first invalid field, which scrolls it into view. */
+  /** Saves valid input once, or focuses the first invalid field, which scrolls it into view. */
   submitForm: () => Promise<void>;
 }
 
@@ -32,6 +36,7 @@ export function useValidatedForm<Values extends FieldValues, Output>({
   save,
 }: ValidatedFormOptions<Values, Output>): ValidatedForm<Values, Output> {
   const adapters = useAdapters();
+  const isSavedRef = useRef(false);
   const form = useForm<Values, unknown, Output>({
     resolver: zodResolver(schema),
     defaultValues,
@@ -47,6 +52,12 @@ export function useValidatedForm<Values extends FieldValues, Output>({
     AccessibilityInfo.announceForAccessibility(firstIssue.message);
   }
 
-  const submitForm = useAsyncHandler(() => form.handleSubmit(save, focusFirstError)());
+  async function saveOnce(output: Output): Promise<void> {
+    if (isSavedRef.current) return;
+    await save(output);
+    isSavedRef.current = true;
+  }
+
+  const submitForm = useAsyncHandler(() => form.handleSubmit(saveOnce, focusFirstError)());
   return { form, submitForm };
 }

@@ -117,5 +117,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   handle: { width: 40, height: 5, backgroundColor: colors.divider },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginRight: -spacing.md },
-  footer: { gap: spacing.xs, paddingTop: spacing.md, backgroundColor: colors.surface },
+  footer: { gap: spacing.sm, paddingTop: spacing.md, backgroundColor: colors.surface },
 }));

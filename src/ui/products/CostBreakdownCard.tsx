@@ -1,0 +1,116 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ProductPricing } from '@/core/pricing';
+import { requireRecord } from '@/core/records';
+import type { Material, Product } from '@/core/schema';
+import { productStrings } from '@/i18n/products';
+import { useFormatter } from '@/providers/FormatterProvider';
+import { Badge } from '@/ui/components/Badge';
+import { Card, Divider } from '@/ui/components/Card';
+import { CostBar } from '@/ui/components/CostBar';
+import { FittedAmount } from '@/ui/components/FittedAmount';
+import { SecondaryText } from '@/ui/components/SecondaryText';
+import { ValueRow, type ValueRowProps } from '@/ui/components/ValueRow';
+import { getProfitColor } from '@/ui/theme';
+import { spacing } from '@/ui/tokens';
+
+import { getMarginBadge } from './pricingLabels';
+
+type CostLine = Pick<ValueRowProps, 'label' | 'value'>;
+
+/** One part of the cost. A single line becomes the note; several are listed below. */
+function CostPart({ lines, ...rowProps }: ValueRowProps & { lines: CostLine[] }): ReactElement {
+  if (lines.length <= 1) return <ValueRow note={lines[0]?.label} {...rowProps} />;
+  return (
+    <View style={styles.part}>
+      <ValueRow {...rowProps} />
+      {lines.map((line, index) => (
+        <ValueRow key={index} variant="nested" {...line} />
+      ))}
+    </View>
+  );
+}
+
+interface CostBreakdownCardProps {
+  product: Product;
+  pricing: ProductPricing;
+  materialsById: ReadonlyMap<string, Material>;
+}
+
+export function CostBreakdownCard({
+  product,
+  pricing,
+  materialsById,
+}: CostBreakdownCardProps): ReactElement {
+  const formatter = useFormatter();
+  const { formatMoney, formatQuantity, formatLineCost } = formatter;
+
+  const materialLines = product.materialLines.map(({ materialId, quantity }) => {
+    const material = requireRecord(materialsById.get(materialId), materialId);
+    return {
+      label: `${material.name}, ${formatQuantity(quantity, material.unitLabel)}`,
+      value: formatLineCost(material, quantity),
+    };
+  });
+  const otherLines = product.otherCosts.map(({ label, amount }) => ({
+    label,
+    value: formatMoney(amount),
+  }));
+  const laborNote =
+    product.productionMinutes > 0
+      ? productStrings.laborNote(product.productionMinutes, formatMoney(product.hourlyRate))
+      : undefined;
+
+  return (
+    <Card>
+      <View>
+        <View style={styles.heading}>
+          <SecondaryText>
+            {pricing.profit < 0 ? productStrings.lossPerPiece : productStrings.profitPerPiece}
+          </SecondaryText>
+          <Badge {...getMarginBadge(pricing, formatter)} />
+        </View>
+        <FittedAmount variant="mainAmount" color={getProfitColor(pricing.profit)}>
+          {formatMoney(pricing.profit)}
+        </FittedAmount>
+      </View>
+      <CostBar amounts={pricing} />
+      <CostPart
+        label={productStrings.materials}
+        markerColor="chartMaterials"
+        value={formatMoney(pricing.materialCost)}
+        lines={materialLines}
+      />
+      <ValueRow
+        label={productStrings.labor}
+        markerColor="chartLabor"
+        value={formatMoney(pricing.laborCost)}
+        note={laborNote}
+      />
+      <CostPart
+        label={productStrings.other}
+        markerColor="chartOther"
+        value={formatMoney(pricing.otherCost)}
+        lines={otherLines}
+      />
+      <Divider />
+      <ValueRow
+        variant="total"
+        label={productStrings.totalCost}
+        value={formatMoney(pricing.totalCost)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  part: { gap: spacing.xs },
+});
