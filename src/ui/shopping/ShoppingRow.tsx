@@ -1,0 +1,99 @@
+import { memo, useEffect, type ReactElement } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import type { Material } from '@/core/schema';
+import { shoppingStrings } from '@/i18n/shopping';
+import { useFormatter } from '@/providers/FormatterProvider';
+import { useAdapters } from '@/providers/StoreProvider';
+import { useShowToast } from '@/providers/ToastProvider';
+import { Button } from '@/ui/components/Button';
+import { FadeInView } from '@/ui/components/FadeInView';
+import { FieldRowAction } from '@/ui/components/FieldContainer';
+import { ListItem } from '@/ui/components/ListItem';
+import { useValidatedForm } from '@/ui/forms/useValidatedForm';
+import { formatStockAndPrice } from '@/ui/materials/stockLabels';
+import { RecordThumbnail } from '@/ui/photos/RecordThumbnail';
+import { RestockFields } from '@/ui/restock/RestockFields';
+import {
+  EMPTY_RESTOCK_FORM_VALUES,
+  useRestockFormOptions,
+  type RestockFormValues,
+} from '@/ui/restock/restockForm';
+import { layout, spacing } from '@/ui/tokens';
+
+interface ShoppingRowProps {
+  material: Material;
+  /** The typed text of a checked row. The list owns it, because it recycles rows on scrolling. */
+  draft: RestockFormValues | undefined;
+  /** An undefined `draft` unchecks the row. */
+  onDraftChange: (materialId: string, draft: RestockFormValues | undefined) => void;
+}
+
+function InlineRestockForm({ material, draft, onDraftChange }: ShoppingRowProps): ReactElement {
+  const showToast = useShowToast();
+  const { schema, save } = useRestockFormOptions(material);
+  const { form, submitForm } = useValidatedForm({
+    schema,
+    defaultValues: draft ?? EMPTY_RESTOCK_FORM_VALUES,
+    async save(amounts) {
+      showToast(await save(amounts));
+      Keyboard.dismiss();
+      onDraftChange(material.id, undefined);
+    },
+  });
+
+  const { subscribe } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => onDraftChange(material.id, { ...values }),
+      }),
+    [subscribe, material.id, onDraftChange],
+  );
+
+  return (
+    <FadeInView style={styles.form}>
+      <RestockFields
+        form={form}
+        material={material}
+        submitButton={
+          <FieldRowAction>
+            <Button label={shoppingStrings.add} onPress={submitForm} style={styles.addButton} />
+          </FieldRowAction>
+        }
+      />
+    </FadeInView>
+  );
+}
+
+export const ShoppingRow = memo(function ShoppingRow(props: ShoppingRowProps): ReactElement {
+  const { material, draft, onDraftChange } = props;
+  const adapters = useAdapters();
+  const formatter = useFormatter();
+  const isChecked = draft !== undefined;
+
+  function toggleChecked(): void {
+    adapters.playHaptic('selection');
+    onDraftChange(material.id, isChecked ? undefined : EMPTY_RESTOCK_FORM_VALUES);
+  }
+
+  return (
+    <>
+      <ListItem
+        role="checkbox"
+        title={material.name}
+        subtitle={formatStockAndPrice(material, formatter)}
+        accessory={<RecordThumbnail record={material} size={48} />}
+        isChecked={isChecked}
+        onPress={toggleChecked}
+      />
+      {isChecked && <InlineRestockForm key={material.id} {...props} />}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  form: { paddingHorizontal: layout.rowPadding, paddingBottom: spacing.md },
+  addButton: { minHeight: layout.fieldHeight },
+});
