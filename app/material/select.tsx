@@ -1,0 +1,1 @@
+export { MaterialPickerScreen as default } from '@/ui/materials/MaterialPickerScreen';

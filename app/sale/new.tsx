@@ -1,0 +1,1 @@
+export { ProductPickerScreen as default } from '@/ui/sales/ProductPickerScreen';

@@ -1,0 +1,1 @@
+export { SalesExportScreen as default } from '@/ui/exports/SalesExportScreen';

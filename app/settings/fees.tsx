@@ -1,0 +1,1 @@
+export { FeeRulesScreen as default } from '@/ui/fees/FeeRulesScreen';

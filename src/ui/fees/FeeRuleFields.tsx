@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { calculatePlatformFee } from '@/core/fees';
+import { parseMoney } from '@/core/money';
+import type { AppData } from '@/core/schema';
+import { feeStrings } from '@/i18n/fees';
+import { useFormatter } from '@/providers/FormatterProvider';
+import { Card, Divider } from '@/ui/components/Card';
+import { FieldRow } from '@/ui/components/FieldContainer';
+import { SecondaryText } from '@/ui/components/SecondaryText';
+import { ValueRow } from '@/ui/components/ValueRow';
+import { FormMoneyField, FormNumberField, FormTextField } from '@/ui/forms/FormFields';
+import { USER_EDIT } from '@/ui/forms/useValidatedForm';
+import { PlatformChips } from '@/ui/sales/PlatformChips';
+
+import { createFeePercentSchema, type FeeRuleFormApi } from './feeRuleFormSchema';
+
+/** Minor units. Used until a product has a price. */
+const DEFAULT_EXAMPLE_PRICE = 4000;
+
+interface FeeRuleFieldsProps {
+  form: FeeRuleFormApi;
+  data: AppData;
+}
+
+export function FeeRuleFields({ form, data }: FeeRuleFieldsProps): ReactElement {
+  const { control } = form;
+  const formatter = useFormatter();
+  const { currencyDecimals, decimalSeparator, formatMoney } = formatter;
+  const [platform, percentText, fixedAmountText] = useWatch({
+    control,
+    name: ['platform', 'feePercent', 'fixedAmount'],
+  });
+
+  const examplePrice =
+    data.products.find((product) => product.sellingPrice > 0)?.sellingPrice ??
+    DEFAULT_EXAMPLE_PRICE;
+  const exampleFee = calculatePlatformFee(examplePrice, {
+    platform,
+    feePercent: createFeePercentSchema(formatter).safeParse(percentText).data ?? 0,
+    fixedAmount: parseMoney(fixedAmountText, currencyDecimals, decimalSeparator) ?? 0,
+  });
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="platform"
+        label={feeStrings.platform}
+        placeholder={feeStrings.platformPlaceholder}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <PlatformChips
+        data={data}
+        typedPlatform={platform}
+        onSelect={(selected) => form.setValue('platform', selected, USER_EDIT)}
+      />
+      <FieldRow>
+        <FormNumberField
+          control={control}
+          name="feePercent"
+          label={feeStrings.percent}
+          suffix="%"
+        />
+        <FormMoneyField
+          control={control}
+          name="fixedAmount"
+          label={feeStrings.fixedAmount}
+          returnKeyType="done"
+        />
+      </FieldRow>
+      <SecondaryText variant="caption">{feeStrings.explanation}</SecondaryText>
+      <Card>
+        <ValueRow label={feeStrings.exampleOrder} value={formatMoney(examplePrice)} />
+        <ValueRow label={feeStrings.exampleFee} value={formatMoney(-exampleFee)} />
+        <Divider />
+        <ValueRow
+          variant="total"
+          label={feeStrings.exampleNet}
+          value={formatMoney(examplePrice - exampleFee)}
+        />
+      </Card>
+    </>
+  );
+}
