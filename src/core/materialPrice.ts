@@ -1,7 +1,7 @@
 import Big from 'big.js';
 
 import { FIELD_BOUNDS } from './bounds';
-import { convertToMinorUnits } from './money';
+import { convertToMinorUnits, divideToMinorUnits } from './money';
 import { parseNumberText } from './numberText';
 import type { Material } from './schema';
 
@@ -10,6 +10,24 @@ export type MaterialPrice = Pick<Material, 'unitPrice' | 'priceBaseQuantity'>;
 /** Returns the unrounded cost of `quantity` units, in minor units. */
 export function calculateQuantityCost(price: MaterialPrice, quantity: number): Big {
   return Big(quantity).times(price.unitPrice).div(price.priceBaseQuantity);
+}
+
+/**
+ * Returns the total cost of `lines` in minor units. The lines are added as exact fractions and
+ * rounded once, so a sum of repeating quotients cannot miss a tie.
+ */
+export function sumQuantityCosts(
+  lines: readonly { price: MaterialPrice; quantity: number }[],
+): number {
+  let numerator = Big(0);
+  let denominator = Big(1);
+  for (const { price, quantity } of lines) {
+    const lineNumerator = Big(quantity).times(price.unitPrice);
+    const lineDenominator = Big(price.priceBaseQuantity);
+    numerator = numerator.times(lineDenominator).plus(lineNumerator.times(denominator));
+    denominator = denominator.times(lineDenominator);
+  }
+  return divideToMinorUnits(numerator, denominator);
 }
 
 /**

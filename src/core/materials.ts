@@ -1,7 +1,8 @@
+import Big from 'big.js';
+
 import { AppError } from './errors';
 import { assertCanCreateRecord } from './limits';
-import { calculateQuantityCost } from './materialPrice';
-import { roundToMinorUnits, sumAmounts } from './money';
+import { divideToMinorUnits, sumAmounts } from './money';
 import { reconcilePhotos } from './photos';
 import { getRecord, removeRecord, replaceRecord, validateRecord } from './records';
 import { materialSchema, type AppData, type Material, type Photo, type Product } from './schema';
@@ -69,8 +70,8 @@ export function isLowStock(material: Material, defaultThreshold: number): boolea
 }
 
 /** Returns the value of the stock at the current price, in minor units. */
-export function calculateStockValue(material: Material): number {
-  return roundToMinorUnits(calculateQuantityCost(material, material.stock));
+export function calculateStockValue({ stock, unitPrice, priceBaseQuantity }: Material): number {
+  return divideToMinorUnits(Big(stock).times(unitPrice), priceBaseQuantity);
 }
 
 export function calculateTotalStockValue(materials: readonly Material[]): number {

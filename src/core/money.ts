@@ -2,9 +2,19 @@ import Big from 'big.js';
 
 import { parseNumberText } from './numberText';
 
-/** Rounds half up. The first rounding lets a sum of repeating quotients reach an exact tie. */
+/** A constructor with its own settings, whose divisions stop at the integer instead of 20 decimals. */
+const IntegerBig = Big();
+IntegerBig.DP = 0;
+IntegerBig.RM = Big.roundHalfUp;
+
+/** Rounds half up. */
 export function roundToMinorUnits(value: Big): number {
-  return value.round(10, Big.roundHalfUp).round(0, Big.roundHalfUp).toNumber();
+  return value.round(0, Big.roundHalfUp).toNumber();
+}
+
+/** Returns the exact quotient, rounded half up. */
+export function divideToMinorUnits(dividend: Big | number, divisor: Big | number): number {
+  return IntegerBig(dividend).div(divisor).toNumber();
 }
 
 export function convertToMinorUnits(majorUnits: Big, currencyDecimals: number): Big {
