@@ -24,15 +24,29 @@ export function getRecord<T extends Identifiable>(records: readonly T[], id: str
 }
 
 export function indexById<T extends Identifiable>(records: readonly T[]): ReadonlyMap<string, T> {
-  return new Map(records.map((record) => [record.id, record]));
+  const recordsById = new Map<string, T>();
+  records.forEach((record) => recordsById.set(record.id, record));
+  return recordsById;
+}
+
+/** Returns a copy of `records` with `replacements` in place of the record that has `id`, if any. */
+function spliceRecord<T extends Identifiable>(
+  records: readonly T[],
+  id: string,
+  replacements: T[],
+): T[] {
+  const index = records.findIndex((record) => record.id === id);
+  const nextRecords = [...records];
+  if (index !== -1) nextRecords.splice(index, 1, ...replacements);
+  return nextRecords;
 }
 
 export function replaceRecord<T extends Identifiable>(records: readonly T[], replacement: T): T[] {
-  return records.map((record) => (record.id === replacement.id ? replacement : record));
+  return spliceRecord(records, replacement.id, [replacement]);
 }
 
 export function removeRecord<T extends Identifiable>(records: readonly T[], id: string): T[] {
-  return records.filter((record) => record.id !== id);
+  return spliceRecord(records, id, []);
 }
 
 /**

@@ -27,14 +27,15 @@ export interface PlatformTotals extends SalesTotals {
   platform: string;
 }
 
+function addSale(totals: SalesTotals, sale: Sale): SalesTotals {
+  totals.saleCount += 1;
+  totals.revenue += sale.price;
+  totals.profit += sale.profit;
+  return totals;
+}
+
 export function calculateSalesTotals(sales: readonly Sale[]): SalesTotals {
-  let revenue = 0;
-  let profit = 0;
-  sales.forEach((sale) => {
-    revenue += sale.price;
-    profit += sale.profit;
-  });
-  return { saleCount: sales.length, revenue, profit };
+  return sales.reduce(addSale, { saleCount: 0, revenue: 0, profit: 0 });
 }
 
 export function calculatePeriodTotals(sales: readonly Sale[], periodKey: string): PeriodTotals {
@@ -63,15 +64,27 @@ export function listReportYearKeys(
     .reverse();
 }
 
-function groupSales(sales: readonly Sale[], getKey: (sale: Sale) => string): Map<string, Sale[]> {
-  const salesByKey = new Map<string, Sale[]>();
+interface SaleGroup {
+  lastSale: Sale;
+  totals: SalesTotals;
+}
+
+function groupSales(
+  sales: readonly Sale[],
+  getKey: (sale: Sale) => string,
+): Map<string, SaleGroup> {
+  const groupsByKey = new Map<string, SaleGroup>();
   sales.forEach((sale) => {
     const key = getKey(sale);
-    const group = salesByKey.get(key);
-    if (group) group.push(sale);
-    else salesByKey.set(key, [sale]);
+    const group = groupsByKey.get(key);
+    if (group) {
+      group.lastSale = sale;
+      addSale(group.totals, sale);
+    } else {
+      groupsByKey.set(key, { lastSale: sale, totals: calculateSalesTotals([sale]) });
+    }
   });
-  return salesByKey;
+  return groupsByKey;
 }
 
 function compareByProfit(left: SalesTotals, right: SalesTotals): number {
@@ -83,28 +96,27 @@ export function calculateProductTotals(
   sales: readonly Sale[],
   productsById: ReadonlyMap<string, Product>,
 ): ProductTotals[] {
-  const salesByProduct = groupSales(
-    sales,
-    (sale) => sale.productId ?? `name:${sale.productNameSnapshot}`,
-  );
-  return Array.from(salesByProduct, ([key, productSales]) => {
+  const groups = groupSales(sales, (sale) => sale.productId ?? `name:${sale.productNameSnapshot}`);
+  return Array.from(groups, ([key, { lastSale, totals }]) => {
     const product = productsById.get(key);
-    const name = product?.name ?? productSales.at(-1)?.productNameSnapshot ?? '';
-    return { key, name, product, ...calculateSalesTotals(productSales) };
+    return { key, name: product?.name ?? lastSale.productNameSnapshot, product, ...totals };
   }).sort(compareByProfit);
 }
 
 /** Returns one row per platform, highest profit first. */
 export function calculatePlatformTotals(sales: readonly Sale[]): PlatformTotals[] {
   // Grouping by exact spelling first runs getLabelKey once per spelling, not once per sale.
-  const groupsByKey = new Map<string, { platform: string; sales: Sale[] }>();
-  for (const [spelling, spellingSales] of groupSales(sales, (sale) => sale.platform)) {
+  const rowsByKey = new Map<string, PlatformTotals>();
+  for (const [spelling, { totals }] of groupSales(sales, (sale) => sale.platform)) {
     const key = getLabelKey(spelling);
-    const group = groupsByKey.get(key) ?? { platform: spelling.trim(), sales: [] };
-    groupsByKey.set(key, { platform: group.platform, sales: group.sales.concat(spellingSales) });
+    const row = rowsByKey.get(key);
+    if (row) {
+      row.saleCount += totals.saleCount;
+      row.revenue += totals.revenue;
+      row.profit += totals.profit;
+    } else {
+      rowsByKey.set(key, { platform: spelling.trim(), ...totals });
+    }
   }
-  return Array.from(groupsByKey.values(), (group) => ({
-    platform: group.platform,
-    ...calculateSalesTotals(group.sales),
-  })).sort(compareByProfit);
+  return [...rowsByKey.values()].sort(compareByProfit);
 }
