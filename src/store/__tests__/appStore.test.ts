@@ -1,3 +1,4 @@
+import { importPhoto } from '@/services/photoFiles';
 import { buildAppData, buildHoopsShop, buildPhoto, buildSaleInput } from '@test/builders';
 import { createTestStore, loadStoredData, seedDevice } from '@test/createTestStore';
 import { createFakeAdapters, GERMAN_LOCALE } from '@test/fakes/fakeAdapters';
@@ -21,6 +22,19 @@ describe('start-up', () => {
     const { getData } = await createTestStore({ adapters });
 
     expect(getData().settings.currencyCode).toBe('EUR');
+  });
+
+  it('finds a photo after the document directory has moved', async () => {
+    const { adapters, actions } = await createTestStore({ data: buildHoopsShop() });
+    const photo = await importPhoto(adapters, 'file:///camera.heic');
+    await actions.updateProduct('hoops', { photos: [photo] });
+    adapters.documentFiles.rootUri = 'file:///moved/';
+
+    const { getData } = await createTestStore({ adapters });
+
+    const [{ fileUri }] = getData().photos;
+    expect(adapters.documentFiles.resolveUri(fileUri)).toBe(`file:///moved/photos/${photo.id}.jpg`);
+    expect(listPhotoPaths(adapters)).toEqual([fileUri]);
   });
 
   it('deletes the photo files that no record references', async () => {

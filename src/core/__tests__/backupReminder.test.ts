@@ -1,0 +1,30 @@
+import { buildAppData, buildSale } from '@test/builders';
+
+import { isBackupDue } from '../backupReminder';
+
+describe('isBackupDue on 2026-01-31', () => {
+  it('is false without records', () => {
+    expect(isBackupDue(buildAppData(), '2026-01-31')).toBe(false);
+  });
+
+  it.each([
+    ['2026-01-01', true],
+    ['2026-01-02', false],
+  ])('with no backup and a first record on %s is %p', (soldAt, expected) => {
+    const data = buildAppData({ sales: [buildSale({ soldAt })] });
+
+    expect(isBackupDue(data, '2026-01-31')).toBe(expected);
+  });
+
+  it.each([
+    ['2026-01-01T23:59', true],
+    ['2026-01-02T00:01', false],
+  ])('with a backup at %s local time is %p', (localTime, expected) => {
+    const data = buildAppData({
+      sales: [buildSale({ soldAt: '2025-06-01' })],
+      settings: { lastBackupAt: new Date(localTime).toISOString() },
+    });
+
+    expect(isBackupDue(data, '2026-01-31')).toBe(expected);
+  });
+});
