@@ -26,6 +26,7 @@ export function TextField({
   leading,
   trailing,
   boxStyle,
+  selectTextOnFocus,
   onFocus,
   onBlur,
   ...inputProps
@@ -53,6 +54,8 @@ export function TextField({
         <BaseInput
           aria-label={label}
           accessibilityHint={error ?? suffix}
+          // Android selects all again when a focused input is resized, so the next key would replace the text.
+          selectTextOnFocus={selectTextOnFocus && !isFocused}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
