@@ -21,9 +21,22 @@ function polyfillCurrentlyFocusedInput(): void {
   });
 }
 
+/** A browser scrolls `overflow: hidden` elements to reveal a focused child. A phone never does. */
+function preventClippedViewScrolling(): void {
+  document.addEventListener(
+    'scroll',
+    ({ target }) => {
+      if (target instanceof HTMLDivElement && getComputedStyle(target).overflowY === 'hidden')
+        target.scrollTop = 0;
+    },
+    { capture: true },
+  );
+}
+
 export async function setUpBrowserPlatform(): Promise<DevPlatform> {
   const options = readQueryOptions();
   polyfillCurrentlyFocusedInput();
+  preventClippedViewScrolling();
   // The style sheet in public/index.html reads this attribute.
   document.documentElement.dataset.insets = options.insets;
 

@@ -20,5 +20,5 @@ export const homeStrings = {
     `${saleCount === 0 ? 'None' : formatInteger(saleCount)} sold this month`,
   recentSales: 'Recent sales',
   backupPromptTitle: 'Time for a backup',
-  backupPromptMessage: 'Your latest records exist only on this phone.',
+  backupPromptMessage: 'Keep a copy off this phone',
 };

@@ -21,7 +21,7 @@ export const materialStrings = {
   unitPlaceholder: 'g, m, pcs',
   defaultUnits: ['pcs', 'g', 'ml', 'm', 'cm', 'oz', 'yd', 'kg'],
   unitSuggestion: (unitLabel: string): string => `Use unit ${unitLabel}`,
-  priceHint: 'Bought a pack? Enter its price, and under Per how much it holds.',
+  priceHint: 'For a pack, enter its price and its size under Per.',
   unitPrice: (unitCost: string, unitLabel: string): string =>
     `Unit price: ${unitCost} ${unitLabel === '' ? 'each' : `per ${unitLabel}`}`,
   stock: 'In stock',

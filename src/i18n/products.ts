@@ -60,7 +60,7 @@ export const productStrings = {
   soldCount: 'Sold',
   totalProfit: 'Total profit',
   lastSold: 'Last sold',
-  noSales: 'No sales yet. Tap Sold! when the first one goes.',
+  noSales: 'No sales yet. Tap Sold! to record one.',
   sold: 'Sold!',
   delete: 'Delete product',
   deleteMessage: (saleCount: number): string =>

@@ -13,6 +13,9 @@ const SEGMENTS = [
   { key: 'profit', color: 'chartProfit' },
 ] as const;
 
+/** The proportions of the bar in drawings. */
+export const ILLUSTRATION_AMOUNTS = { materialCost: 15, laborCost: 25, otherCost: 8, profit: 52 };
+
 interface CostBarProps {
   amounts: Record<(typeof SEGMENTS)[number]['key'], number>;
   height?: number;

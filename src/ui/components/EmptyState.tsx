@@ -5,6 +5,7 @@ import { layoutStyles } from '@/ui/theme';
 import { spacing } from '@/ui/tokens';
 
 import { Button, type ButtonProps } from './Button';
+import { EmptyListIllustration } from './EmptyListIllustration';
 import { IconTile, type IconTileProps } from './IconTile';
 import { ThemedText } from './ThemedText';
 
@@ -17,7 +18,11 @@ interface EmptyStateProps extends Omit<IconTileProps, 'size'> {
 export function EmptyState({ icon, tone, title, message, action }: EmptyStateProps): ReactElement {
   return (
     <View style={styles.container}>
-      <IconTile icon={icon} tone={tone} size={72} />
+      {tone ? (
+        <IconTile icon={icon} tone={tone} size={72} />
+      ) : (
+        <EmptyListIllustration icon={icon} />
+      )}
       <View style={[layoutStyles.group, styles.text]}>
         <ThemedText variant="detailTitle" role="heading" align="center">
           {title}
@@ -35,7 +40,7 @@ const styles = StyleSheet.create({
   container: {
     alignItems: 'center',
     gap: spacing.lg,
-    paddingTop: '16%',
+    paddingTop: '12%',
     paddingBottom: spacing.xl,
   },
   text: { width: '100%', maxWidth: 330 },

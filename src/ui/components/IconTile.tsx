@@ -3,20 +3,25 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/ui/theme';
-import { toneColorNames, type Tone } from '@/ui/tokens';
+import { toneColorNames, type ColorName, type Tone } from '@/ui/tokens';
 
 import { ThemedIcon } from './ThemedIcon';
 
-const BRAND_COLOR_NAMES = { foreground: 'accent', background: 'primaryContainer' } as const;
+const BRAND_COLOR_NAMES = {
+  foreground: 'onPrimaryContainer',
+  background: 'primaryContainer',
+} as const;
 
 export interface IconTileProps {
   icon: LucideIcon;
   /** Defaults to the brand colors. */
   tone?: Tone;
+  /** Overrides the tone's icon color. */
+  iconColor?: ColorName;
   size?: number;
 }
 
-export function IconTile({ icon, tone, size = 56 }: IconTileProps): ReactElement {
+export function IconTile({ icon, tone, iconColor, size = 56 }: IconTileProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = tone ? toneColorNames[tone] : BRAND_COLOR_NAMES;
   return (
@@ -31,7 +36,7 @@ export function IconTile({ icon, tone, size = 56 }: IconTileProps): ReactElement
         },
       ]}
     >
-      <ThemedIcon icon={icon} color={foreground} size={size / 2} />
+      <ThemedIcon icon={icon} color={iconColor ?? foreground} size={size / 2} />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { layoutStyles } from '@/ui/theme';
 import { layout, spacing } from '@/ui/tokens';
+import { isLongAmount, isLongName } from '@/ui/useStackedLayout';
 
 import { SecondaryText } from './SecondaryText';
 import { SelectionMark } from './SelectionMark';
@@ -18,6 +19,8 @@ export interface ListItemProps {
   leading?: ReactNode;
   /** Moves below the text in a stacked layout. */
   trailing?: ReactNode;
+  /** The amount in `trailing`. A long one stacks the row. */
+  trailingAmount?: string;
   /** Stays at the end of the row in every layout. */
   accessory?: ReactNode;
   /** The text of `detail` and `trailing`, read after the title and subtitle in one focus stop. */
@@ -34,6 +37,7 @@ export function ListItem({
   detail,
   leading,
   trailing,
+  trailingAmount = '',
   accessory,
   accessibilityDetails = [],
   role = 'button',
@@ -47,7 +51,10 @@ export function ListItem({
       {isChecked !== undefined && <SelectionMark isChecked={isChecked} />}
       {leading}
       <View style={layoutStyles.fill}>
-        <SplitRow trailing={trailing}>
+        <SplitRow
+          trailing={trailing}
+          hasLongContent={isLongName(title) || isLongAmount(trailingAmount)}
+        >
           <ThemedText variant="rowTitle">{title}</ThemedText>
           {subtitle !== undefined && <SecondaryText>{subtitle}</SecondaryText>}
           {detail}

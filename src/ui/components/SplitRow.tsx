@@ -9,11 +9,12 @@ const MIN_MAIN_WIDTH = 116;
 interface SplitRowProps {
   children: ReactNode;
   trailing?: ReactNode;
+  hasLongContent?: boolean;
 }
 
 /** Main content beside trailing content, which moves below it when the two do not fit. */
-export function SplitRow({ children, trailing }: SplitRowProps): ReactElement {
-  const isStacked = useStackedLayout();
+export function SplitRow({ children, trailing, hasLongContent }: SplitRowProps): ReactElement {
+  const isStacked = useStackedLayout(hasLongContent);
   return (
     <View style={styles.row}>
       <View style={[styles.main, isStacked && styles.stackedMain]}>{children}</View>

@@ -7,6 +7,8 @@ import { radii } from '@/ui/tokens';
 
 import { ThemedText } from './ThemedText';
 
+const PUNCTUATION = /[!-/:-@[-`{-~‘’“”–—「（]/g;
+
 interface ThumbnailProps {
   name: string;
   uri?: string;
@@ -14,12 +16,10 @@ interface ThumbnailProps {
 }
 
 function getInitials(name: string): string {
-  const words = name.split(/[\s()[\]"“”&,/–—-]+/).filter(Boolean);
-  return words
-    .slice(0, 2)
-    .map((word) => Array.from(word)[0])
-    .join('')
-    .toUpperCase();
+  const initials = name
+    .split(/\s+/)
+    .flatMap((word) => Array.from(word.replace(PUNCTUATION, ''))[0] ?? []);
+  return initials.slice(0, 2).join('').toUpperCase();
 }
 
 function hashText(text: string): number {

@@ -9,7 +9,9 @@ import { SecondaryText } from './SecondaryText';
 import { ThemedText } from './ThemedText';
 
 const MARKER_SIZE = 10;
-const MIN_LABEL_WIDTH = 110;
+/** The value moves below the label when it would leave less than this for each character. */
+const LABEL_WIDTH_PER_CHARACTER = 9;
+const MAX_RESERVED_LABEL_WIDTH = 170;
 
 const VARIANT_STYLES = {
   regular: { label: 'body', value: 'rowTitle', color: 'textPrimary' },
@@ -40,6 +42,10 @@ export function ValueRow({
 }: ValueRowProps): ReactElement {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const minLabelWidth = Math.min(
+    MAX_RESERVED_LABEL_WIDTH,
+    label.length * LABEL_WIDTH_PER_CHARACTER,
+  );
   const variantStyle = VARIANT_STYLES[variant];
   return (
     <View
@@ -51,7 +57,7 @@ export function ValueRow({
       <ThemedText
         variant={variantStyle.label}
         color={variantStyle.color}
-        style={[styles.label, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}
+        style={[styles.label, { flexBasis: minLabelWidth * fontScale }]}
       >
         {label}
         {note !== undefined && <SecondaryText>{`  ${note}`}</SecondaryText>}

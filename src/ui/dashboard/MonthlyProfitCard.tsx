@@ -35,6 +35,7 @@ export function MonthlyProfitCard({
   );
   const [selectedIndex, setSelectedIndex] = useState(MONTH_COUNT - 1);
   const selectedMonth = months[selectedIndex];
+  const totalText = formatMoney(sumAmounts(months.map((month) => month.profit)));
 
   function selectMonth(index: number): void {
     adapters.playHaptic('selection');
@@ -56,11 +57,9 @@ export function MonthlyProfitCard({
 
   return (
     <Card>
-      <SplitRow trailing={selectedMonthFigure}>
+      <SplitRow trailing={selectedMonthFigure} hasLongContent={isLongAmount(totalText)}>
         <SecondaryText>{dashboardStrings.chartTitle}</SecondaryText>
-        <FittedAmount variant="tabTitle">
-          {formatMoney(sumAmounts(months.map((month) => month.profit)))}
-        </FittedAmount>
+        <FittedAmount variant="tabTitle">{totalText}</FittedAmount>
       </SplitRow>
       <ProfitChart months={months} selectedIndex={selectedIndex} onSelect={selectMonth} />
     </Card>

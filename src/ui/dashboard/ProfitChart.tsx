@@ -19,8 +19,6 @@ const PLOT_HEIGHT = 150;
 const MONTH_LABEL_HEIGHT = 26;
 const AXIS_LABEL_HEIGHT = typography.caption.lineHeight;
 const BAR_WIDTH_RATIO = 0.66;
-/** BarChart draws its plot this far below its top edge. */
-const BAR_CHART_TOP_PADDING = 10;
 
 function getBarColor(profit: number, isSelected: boolean, colors: Palette): string {
   if (profit < 0) return colors.error;
@@ -154,7 +152,7 @@ const useStyles = createThemedStyles((colors) => ({
   zeroLine: { backgroundColor: colors.inputBorder },
   bars: {
     position: 'absolute',
-    top: -BAR_CHART_TOP_PADDING,
+    top: 0,
     left: 0,
     right: 0,
     pointerEvents: 'none',

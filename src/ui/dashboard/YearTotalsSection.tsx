@@ -44,6 +44,7 @@ export function YearTotalsSection({ data, currentYearKey }: YearTotalsSectionPro
                   {profitText}
                 </ThemedText>
               }
+              trailingAmount={formatter.formatMoney(profit)}
               accessory={<DisclosureIcon />}
               accessibilityDetails={[profitText]}
               onPress={() => router.navigate(`/report/${periodKey}`)}

@@ -42,6 +42,7 @@ function ExpenseRow({ expense }: { expense: Expense }): ReactElement {
           {amountText}
         </ThemedText>
       }
+      trailingAmount={amountText}
       accessibilityDetails={[amountText]}
       onPress={() => router.navigate(`/expense/${expense.id}/edit`)}
     />

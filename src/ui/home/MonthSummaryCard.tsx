@@ -16,13 +16,11 @@ import { ThemedText } from '@/ui/components/ThemedText';
 import { Touchable } from '@/ui/components/Touchable';
 import { createThemedStyles, layoutStyles } from '@/ui/theme';
 import { layout, radii, spacing } from '@/ui/tokens';
-import { useStackedLayout } from '@/ui/useStackedLayout';
+import { isLongAmount, useStackedLayout } from '@/ui/useStackedLayout';
 
 import { Sparkline } from './Sparkline';
 
 const SPARKLINE_MONTH_COUNT = 6;
-/** A longer amount needs the sparkline's width. */
-const MAX_AMOUNT_LENGTH_WITH_SPARKLINE = 11;
 
 interface MonthSummaryCardProps {
   sales: readonly Sale[];
@@ -41,7 +39,8 @@ export function MonthSummaryCard({ sales, monthKey }: MonthSummaryCardProps): Re
   const title = profit < 0 ? homeStrings.lossThisMonth : homeStrings.profitThisMonth;
   const profitText = formatMoney(profit);
   const salesText = `${saleStrings.count(saleCount)} · ${formatMoney(revenue)}`;
-  const hasSparkline = !useStackedLayout() && profitText.length <= MAX_AMOUNT_LENGTH_WITH_SPARKLINE;
+  const hasSparkline =
+    !useStackedLayout(isLongAmount(profitText)) && months.some((month) => month.saleCount > 0);
 
   return (
     <Touchable

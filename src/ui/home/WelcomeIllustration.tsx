@@ -5,13 +5,11 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { productStrings } from '@/i18n/products';
-import { CostBar } from '@/ui/components/CostBar';
+import { CostBar, ILLUSTRATION_AMOUNTS } from '@/ui/components/CostBar';
 import { PriceTag } from '@/ui/components/PriceTag';
 import { ThemedIcon } from '@/ui/components/ThemedIcon';
 import { createThemedStyles } from '@/ui/theme';
 import { radii, spacing } from '@/ui/tokens';
-
-const BAR_PROPORTIONS = { materialCost: 15, laborCost: 25, otherCost: 5, profit: 55 };
 
 /** In a lower window the drawing would push the main action off the screen. */
 const MIN_WINDOW_HEIGHT = 720;
@@ -27,7 +25,7 @@ export function WelcomeIllustration(): ReactElement | null {
           <ThemedIcon icon={Clock} color="chartLabor" size={30} />
           <ThemedIcon icon={Package} color="chartOther" size={30} />
         </View>
-        <CostBar amounts={BAR_PROPORTIONS} height={14} />
+        <CostBar amounts={ILLUSTRATION_AMOUNTS} height={14} />
         <View style={styles.tag}>
           <PriceTag text={productStrings.sold} isLarge />
         </View>

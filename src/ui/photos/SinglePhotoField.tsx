@@ -1,8 +1,10 @@
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { photoStrings } from '@/i18n/photos';
 import { useDialogs } from '@/providers/DialogProvider';
+import { spacing } from '@/ui/tokens';
 
 import { PhotoSourceTile, PhotoTile } from './PhotoTiles';
 import { usePhotoPicker, type PhotoFieldProps, type PhotoSource } from './usePhotoPicker';
@@ -23,6 +25,15 @@ export function SinglePhotoField({ photos, onChange }: PhotoFieldProps): ReactEl
     if (source) await pickPhotos(source);
   }
 
-  if (photo) return <PhotoTile photo={photo} position={1} onRemove={() => onChange([])} />;
-  return <PhotoSourceTile icon={Camera} label={photoStrings.photo} onPress={choosePhotoSource} />;
+  return (
+    <View style={styles.field}>
+      {photo ? (
+        <PhotoTile photo={photo} position={1} onRemove={() => onChange([])} />
+      ) : (
+        <PhotoSourceTile icon={Camera} label={photoStrings.photo} onPress={choosePhotoSource} />
+      )}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ field: { marginRight: spacing.sm } });

@@ -53,15 +53,17 @@ export function DraftSummaryBar({ onSave }: { onSave: () => void }): ReactElemen
     <>
       <CostBar amounts={pricing} height={6} />
       <View style={styles.row}>
-        <SummaryFigure label={productStrings.cost} value={costText} variant={variant} />
-        {marginRate !== null && (
-          <SummaryFigure
-            label={`${profit < 0 ? productStrings.loss : productStrings.profit} · ${formatPercent(marginRate)}`}
-            value={profitText}
-            variant={variant}
-            color={getProfitColor(profit)}
-          />
-        )}
+        <View style={[styles.row, styles.figures]}>
+          <SummaryFigure label={productStrings.cost} value={costText} variant={variant} />
+          {marginRate !== null && (
+            <SummaryFigure
+              label={`${profit < 0 ? productStrings.loss : productStrings.profit} · ${formatPercent(marginRate)}`}
+              value={profitText}
+              variant={variant}
+              color={getProfitColor(profit)}
+            />
+          )}
+        </View>
         <Button label={commonStrings.save} onPress={onSave} style={styles.saveButton} />
       </View>
     </>
@@ -76,5 +78,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.lg,
     rowGap: spacing.xs,
   },
-  saveButton: { minWidth: '32%', marginLeft: 'auto' },
+  figures: { flexGrow: 100, flexShrink: 1 },
+  saveButton: { flexGrow: 1, minWidth: '32%' },
 });

@@ -28,7 +28,7 @@ import { CostLinesSection } from './CostLinesSection';
 import type { ProductSectionProps } from './productFormSchema';
 
 const MIN_QUANTITY_WIDTH = 104;
-const MAX_QUANTITY_WIDTH = 240;
+const MAX_INLINE_QUANTITY_WIDTH = 140;
 
 interface MaterialLineRowProps extends ProductSectionProps {
   index: number;
@@ -43,11 +43,13 @@ function MaterialLineRow({
   onRemove,
 }: MaterialLineRowProps): ReactElement {
   const { decimalSeparator, formatLineCost, formatMaterialPrice } = useFormatter();
-  const isStacked = useStackedLayout();
+
   const name = `materialLines.${index}.quantity` as const;
   const quantityText = useWatch({ control, name });
   const lineCost = formatLineCost(material, parseDecimal(quantityText, decimalSeparator) ?? 0);
   const width = estimateFieldWidth(quantityText + material.unitLabel);
+  const hasLongContent = width > MAX_INLINE_QUANTITY_WIDTH || isLongName(material.name);
+  const isStacked = useStackedLayout(hasLongContent);
 
   const controls = (
     <View style={[styles.controls, isStacked && layoutStyles.fill]}>
@@ -71,7 +73,7 @@ function MaterialLineRow({
 
   return (
     <FadeInView style={styles.row}>
-      <SplitRow trailing={controls}>
+      <SplitRow trailing={controls} hasLongContent={hasLongContent}>
         <ThemedText variant="rowTitle">{material.name}</ThemedText>
         <SecondaryText>{`${formatMaterialPrice(material, material.unitLabel)} · ${lineCost}`}</SecondaryText>
       </SplitRow>
@@ -124,7 +126,7 @@ export function MaterialLinesSection({ form }: ProductSectionProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  row: { paddingLeft: spacing.lg, paddingVertical: spacing.sm },
-  controls: { flexDirection: 'row' },
-  quantity: { minWidth: MIN_QUANTITY_WIDTH, maxWidth: MAX_QUANTITY_WIDTH },
+  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  controls: { flexDirection: 'row', marginRight: -spacing.lg },
+  quantity: { minWidth: MIN_QUANTITY_WIDTH },
 });

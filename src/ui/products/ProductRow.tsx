@@ -46,6 +46,7 @@ export const ProductRow = memo(function ProductRow({
           </ThemedText>
         </>
       }
+      trailingAmount={priceText}
       accessibilityDetails={[productStrings.priceOf(priceText), profitText, stockText]}
       onPress={() => router.navigate(`/product/${product.id}`)}
     />

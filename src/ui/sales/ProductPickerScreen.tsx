@@ -24,6 +24,7 @@ function ProductOption({ product }: { product: Product }): ReactElement {
       title={product.name}
       subtitle={productStrings.stockLevel(product.finishedStock)}
       trailing={<PriceTag text={priceText} />}
+      trailingAmount={priceText}
       accessibilityDetails={[priceText]}
       onPress={() => router.replace(`/product/${product.id}/sell`)}
     />

@@ -28,6 +28,7 @@ export const SaleRow = memo(function SaleRow({
 }: SaleRowProps): ReactElement {
   const formatter = useFormatter();
   const dateText = formatRelativeDate(sale.soldAt, useTodayKey());
+  const profitText = formatter.formatSignedMoney(sale.profit);
   const soldItem = product ?? { name: sale.productNameSnapshot };
   const subtitleParts = [
     dateText,
@@ -52,9 +53,10 @@ export const SaleRow = memo(function SaleRow({
       }
       trailing={
         <ThemedText variant="rowTitle" color={getProfitColor(sale.profit)} isTabular>
-          {formatter.formatSignedMoney(sale.profit)}
+          {profitText}
         </ThemedText>
       }
+      trailingAmount={profitText}
       accessibilityDetails={[formatProfitOrLoss(sale.profit, formatter), detailText]}
       onPress={() => router.navigate(`/sale/${sale.id}/edit`)}
     />

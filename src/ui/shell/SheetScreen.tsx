@@ -89,7 +89,7 @@ export function SheetScreen({
               <View style={styles.header}>
                 {leading}
                 <View style={layoutStyles.fill}>
-                  <ThemedText variant="detailTitle" role="heading">
+                  <ThemedText variant="detailTitle" role="heading" numberOfLines={3}>
                     {title}
                   </ThemedText>
                   {subtitle !== undefined && <SecondaryText>{subtitle}</SecondaryText>}

@@ -31,7 +31,7 @@ export function PlanCard({
     return (
       <ListCard>
         <ListItem
-          leading={<IconTile icon={InfinityIcon} size={48} />}
+          leading={<IconTile icon={InfinityIcon} iconColor="accent" size={48} />}
           title={upgradeStrings.unlimitedPlan}
           subtitle={upgradeStrings.unlimitedUsage(materials.length, products.length)}
         />

@@ -25,7 +25,7 @@ function getOfferText(reachedLimit: string | undefined): string {
 export function UpgradeScreen({ reachedLimit }: { reachedLimit?: string }): ReactElement {
   const data = useAppData();
   const closeScreen = useCloseScreen();
-  const icon = <IconTile icon={InfinityIcon} />;
+  const icon = <IconTile icon={InfinityIcon} iconColor="accent" />;
 
   if (data.settings.proUnlocked) {
     return (
