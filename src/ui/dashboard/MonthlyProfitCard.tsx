@@ -13,6 +13,7 @@ import { SecondaryText } from '@/ui/components/SecondaryText';
 import { SplitRow } from '@/ui/components/SplitRow';
 import { ThemedText } from '@/ui/components/ThemedText';
 import { getProfitColor } from '@/ui/theme';
+import { isLongAmount } from '@/ui/useStackedLayout';
 
 import { ProfitChart } from './ProfitChart';
 

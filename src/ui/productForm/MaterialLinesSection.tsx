@@ -22,7 +22,7 @@ import { ThemedText } from '@/ui/components/ThemedText';
 import { estimateFieldWidth, FormNumberField } from '@/ui/forms/FormFields';
 import { layoutStyles } from '@/ui/theme';
 import { spacing } from '@/ui/tokens';
-import { useStackedLayout } from '@/ui/useStackedLayout';
+import { isLongName, useStackedLayout } from '@/ui/useStackedLayout';
 
 import { CostLinesSection } from './CostLinesSection';
 import type { ProductSectionProps } from './productFormSchema';
