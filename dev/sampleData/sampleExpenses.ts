@@ -1,5 +1,6 @@
-import { compareDateKeys, getDateKey, parseDateKey } from '@/core/dates';
+import { getDateKey, parseDateKey } from '@/core/dates';
 import type { ExpenseInput } from '@/core/expenses';
+import { compareKeys } from '@/core/text';
 
 import type { Random } from '../../bench/random';
 import { SAMPLE_MATERIALS } from './sampleMaterials';
@@ -47,5 +48,5 @@ export function generateSampleExpenses(
       ...PURCHASE_DAYS.map((day) => generatePurchase(random, `${monthKey}-${day}`)),
     ])
     .filter(({ paidAt }) => paidAt <= getDateKey(today))
-    .sort((left, right) => compareDateKeys(left.paidAt, right.paidAt));
+    .sort((left, right) => compareKeys(left.paidAt, right.paidAt));
 }

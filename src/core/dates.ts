@@ -27,8 +27,3 @@ export function listMonthKeys(lastMonthKey: string, monthCount: number): string[
     getMonthKey(getDateKey(addMonths(lastMonth, index + 1 - monthCount))),
   );
 }
-
-export function compareDateKeys(left: string, right: string): number {
-  if (left === right) return 0;
-  return left < right ? -1 : 1;
-}

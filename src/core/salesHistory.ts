@@ -1,6 +1,6 @@
-import { compareDateKeys, getYearKey } from './dates';
+import { getYearKey } from './dates';
 import type { Sale } from './schema';
-import { deduplicateLabels } from './text';
+import { compareKeys, deduplicateLabels } from './text';
 
 // Except for sortSales, these functions require the order of `AppData.sales`.
 
@@ -8,7 +8,7 @@ const RECENT_SALE_COUNT = 500;
 
 /** Restores the order of `AppData.sales`. Sales of one date keep their relative order. */
 export function sortSales(sales: readonly Sale[]): Sale[] {
-  return [...sales].sort((left, right) => compareDateKeys(left.soldAt, right.soldAt));
+  return [...sales].sort((left, right) => compareKeys(left.soldAt, right.soldAt));
 }
 
 /** Binary search for the first index at which `isBefore` is false. */

@@ -14,14 +14,33 @@ const ASCII_EQUIVALENTS: Record<string, string> = {
   '”': '"',
 };
 
-const nameCollator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
+const SORT_KEY_NUMBER_LENGTH = 12;
 
-export function compareText(left: string, right: string): number {
-  return nameCollator.compare(left, right);
+/** Compares by UTF-16 code unit, which orders date keys and sort keys. */
+export function compareKeys(left: string, right: string): number {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
+}
+
+function getSortKey(text: string): string {
+  return normalizeSearchText(text).replace(/\d+/g, (digits) =>
+    digits.padStart(SORT_KEY_NUMBER_LENGTH, '0'),
+  );
+}
+
+/**
+ * Sorts regardless of case and accents, with numbers in numeric order. It uses one key per item,
+ * because each `Intl.Collator` comparison on Hermes is a call into the platform.
+ */
+export function sortByText<T>(items: readonly T[], getText: (item: T) => string): T[] {
+  return items
+    .map((item) => ({ item, sortKey: getSortKey(getText(item)) }))
+    .sort((left, right) => compareKeys(left.sortKey, right.sortKey))
+    .map(({ item }) => item);
 }
 
 export function sortByName<T extends { name: string }>(records: readonly T[]): T[] {
-  return [...records].sort((left, right) => compareText(left.name, right.name));
+  return sortByText(records, (record) => record.name);
 }
 
 export function countCodePoints(text: string): number {

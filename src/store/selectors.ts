@@ -1,4 +1,4 @@
-import { createSelector } from 'reselect';
+import { createSelector, weakMapMemoize } from 'reselect';
 
 import { isLowStock } from '@/core/materials';
 import { calculateProductPricing, type ProductPricing } from '@/core/pricing';
@@ -6,7 +6,7 @@ import { indexById } from '@/core/records';
 import { getProductSales, listRecentPlatforms } from '@/core/salesHistory';
 import type { AppData, Material, Photo, Product, Sale } from '@/core/schema';
 import { buildSearchIndex, type SearchIndex } from '@/core/search';
-import { compareText, deduplicateLabels, sortByName } from '@/core/text';
+import { deduplicateLabels, sortByName, sortByText } from '@/core/text';
 
 export const selectMaterials = (data: AppData): readonly Material[] => data.materials;
 export const selectProducts = (data: AppData): readonly Product[] => data.products;
@@ -34,17 +34,20 @@ export const selectProductSearchIndex = createSelector(
 export const selectLastSoldProductSearchIndex = createSelector(
   [selectProductSearchIndex, selectSales],
   (searchIndex, sales): SearchIndex<Product> => {
-    const lastSaleIndexes = new Map<string | undefined, number>();
-    sales.forEach((sale, index) => lastSaleIndexes.set(sale.productId, index));
-    const getLastSaleIndex = (product: Product): number => lastSaleIndexes.get(product.id) ?? -1;
-    return [...searchIndex].sort(
-      (left, right) => getLastSaleIndex(right.record) - getLastSaleIndex(left.record),
-    );
+    const unsoldEntries = new Map(searchIndex.map((entry) => [entry.record.id, entry]));
+    const soldEntries = [];
+    for (let index = sales.length - 1; index >= 0 && unsoldEntries.size > 0; index -= 1) {
+      const entry = unsoldEntries.get(sales[index]?.productId ?? '');
+      if (!entry) continue;
+      soldEntries.push(entry);
+      unsoldEntries.delete(entry.record.id);
+    }
+    return [...soldEntries, ...unsoldEntries.values()];
   },
 );
 
 export const selectTags = createSelector([selectMaterials], (materials): string[] =>
-  deduplicateLabels(materials.flatMap((material) => material.tags)).sort(compareText),
+  sortByText(deduplicateLabels(materials.flatMap((material) => material.tags)), (tag) => tag),
 );
 
 /** Most recently added first. */
@@ -72,19 +75,33 @@ export const selectSoldOutProducts = createSelector([selectProducts], (products)
   sortByName(products.filter((product) => product.finishedStock === 0)),
 );
 
-/** Memoized per product, so a sale recomputes only the product whose stock it changed. */
-export const selectProductPricing = createSelector(
-  [(_data: AppData, product: Product) => product, (data: AppData) => selectMaterialsById(data)],
-  (product, materialsById): ProductPricing => calculateProductPricing(product, materialsById),
+const calculateMemoizedPricing = weakMapMemoize((product: Product, ...materials: Material[]) =>
+  calculateProductPricing(product, indexById(materials)),
 );
+
+/** Memoized on the product and its own materials, so a change recomputes only what it affects. */
+function getProductPricing(
+  product: Product,
+  materialsById: ReadonlyMap<string, Material>,
+): ProductPricing {
+  const materials = product.materialLines.flatMap(
+    (line) => materialsById.get(line.materialId) ?? [],
+  );
+  return calculateMemoizedPricing(product, ...materials);
+}
+
+export function selectProductPricing(data: AppData, product: Product): ProductPricing {
+  return getProductPricing(product, selectMaterialsById(data));
+}
 
 /** Products with a price that is below their cost, sorted by name. */
 export const selectUnprofitableProducts = createSelector(
-  [selectProducts, (data: AppData) => data],
-  (products, data): Product[] =>
+  [selectProducts, selectMaterialsById],
+  (products, materialsById): Product[] =>
     sortByName(
       products.filter(
-        (product) => product.sellingPrice > 0 && selectProductPricing(data, product).profit < 0,
+        (product) =>
+          product.sellingPrice > 0 && getProductPricing(product, materialsById).profit < 0,
       ),
     ),
 );

@@ -1,6 +1,6 @@
-import { compareDateKeys } from '@/core/dates';
 import { getExpensesInPeriod, sumExpenses } from '@/core/expenses';
 import type { AppData, Expense } from '@/core/schema';
+import { compareKeys } from '@/core/text';
 import { calculateYearReport, type ProfitStatement, type YearReport } from '@/core/yearReport';
 import { formatFullDate, formatMonthName } from '@/i18n/dateFormat';
 import type { NumberFormatter } from '@/i18n/numberFormat';
@@ -108,7 +108,7 @@ function renderExpenses(
 ): HtmlContent {
   const rows = expenses
     .filter((expense) => expense.category === category)
-    .sort((left, right) => compareDateKeys(left.paidAt, right.paidAt))
+    .sort((left, right) => compareKeys(left.paidAt, right.paidAt))
     .map(({ label, paidAt, amount }) => ({
       cells: [label, formatFullDate(paidAt), formatMoney(amount)],
     }));

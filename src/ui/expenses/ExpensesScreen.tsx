@@ -5,10 +5,11 @@ import Spool from 'lucide-react-native/icons/spool';
 import Store from 'lucide-react-native/icons/store';
 import { useMemo, type ReactElement } from 'react';
 
-import { compareDateKeys, getMonthKey } from '@/core/dates';
+import { getMonthKey } from '@/core/dates';
 import { getExpensesInPeriod } from '@/core/expenses';
 import { sumAmounts } from '@/core/money';
 import type { Expense } from '@/core/schema';
+import { compareKeys } from '@/core/text';
 import { useAppData } from '@/hooks/useAppData';
 import { formatMonthAndYear, formatRelativeDate } from '@/i18n/dateFormat';
 import { expenseStrings } from '@/i18n/expenses';
@@ -53,7 +54,7 @@ export function ExpensesScreen(): ReactElement {
   const { expenses } = useAppData();
   const { formatMoney } = useFormatter();
   const latestFirstExpenses = useMemo(
-    () => [...expenses].sort((left, right) => compareDateKeys(left.paidAt, right.paidAt)).reverse(),
+    () => [...expenses].sort((left, right) => compareKeys(left.paidAt, right.paidAt)).reverse(),
     [expenses],
   );
 

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { LayoutAnimationConfig } from 'react-native-reanimated';
 
 import { isBackupDue } from '@/core/backupReminder';
@@ -27,6 +27,22 @@ import { LowStockRow, SoldOutRow } from './AttentionRows';
 import { MonthSummaryCard } from './MonthSummaryCard';
 import { PREVIEW_ROW_COUNT, PreviewSection } from './PreviewSection';
 import { SetupSteps } from './SetupSteps';
+
+function UnprofitableProductsSection({ data }: { data: AppData }): ReactElement | null {
+  // Finding the losses costs every product, so it waits until the rest of Home has rendered.
+  const deferredData = useDeferredValue<AppData | null>(data, null);
+  if (!deferredData) return null;
+  return (
+    <PreviewSection
+      title={productStrings.filters.unprofitable}
+      seeAllHref="/products?filter=unprofitable"
+      records={selectUnprofitableProducts(deferredData)}
+      renderRow={(product) => (
+        <ProductRow product={product} pricing={selectProductPricing(deferredData, product)} />
+      )}
+    />
+  );
+}
 
 export function OverviewContent({ data }: { data: AppData }): ReactElement {
   const todayKey = useTodayKey();
@@ -68,14 +84,7 @@ export function OverviewContent({ data }: { data: AppData }): ReactElement {
           />
         )}
       />
-      <PreviewSection
-        title={productStrings.filters.unprofitable}
-        seeAllHref="/products?filter=unprofitable"
-        records={selectUnprofitableProducts(data)}
-        renderRow={(product) => (
-          <ProductRow product={product} pricing={selectProductPricing(data, product)} />
-        )}
-      />
+      <UnprofitableProductsSection data={data} />
       <PreviewSection
         title={homeStrings.recentSales}
         seeAllHref="/sales"
