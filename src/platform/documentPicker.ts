@@ -1,8 +1,24 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
 
 import { deleteTemporaryFile } from './temporaryFiles';
 import type { DocumentPicker } from './types';
+
+const READ_CHUNK_BYTES = 4 * 1024 * 1024;
+
+/** `File.bytes` would hold the whole file in Android's Java heap, which a large backup exceeds. */
+function readInChunks(file: File): Uint8Array {
+  const bytes = new Uint8Array(file.size);
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    for (let offset = 0; offset < bytes.length; offset += READ_CHUNK_BYTES) {
+      bytes.set(handle.readBytes(Math.min(READ_CHUNK_BYTES, bytes.length - offset)), offset);
+    }
+  } finally {
+    handle.close();
+  }
+  return bytes;
+}
 
 export const documentPicker: DocumentPicker = {
   async pickDocument() {
@@ -13,7 +29,7 @@ export const documentPicker: DocumentPicker = {
     const file = new File(uri);
     return {
       byteCount: file.size,
-      readBytes: () => file.bytes(),
+      readBytes: async () => readInChunks(file),
       release: () => deleteTemporaryFile(uri),
     };
   },

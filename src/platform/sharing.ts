@@ -2,6 +2,8 @@ import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
+import { AppError } from '@/core/errors';
+
 import { copyToDirectory } from './copyToDirectory';
 import { hasErrorCode } from './nativeErrors';
 import type { Sharing } from './types';
@@ -27,7 +29,11 @@ export const sharing: Sharing = {
   async saveToDirectory({ uri, fileName }) {
     const directory = await pickDirectory();
     if (!directory) return 'cancelled';
-    await copyToDirectory(new File(uri), directory, fileName);
+    try {
+      await copyToDirectory(new File(uri), directory, fileName);
+    } catch (cause) {
+      throw new AppError('exportFailed', `cannot copy ${fileName} to ${directory.uri}`, { cause });
+    }
     return 'saved';
   },
 };

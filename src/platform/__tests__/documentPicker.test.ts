@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+
 import { getDocumentAsync } from 'expo-document-picker';
 
 import { documentPicker } from '../documentPicker';
@@ -27,6 +29,14 @@ it('reads the picked file', async () => {
   const pickedDocument = await documentPicker.pickDocument();
 
   expect(await pickedDocument.readBytes()).toEqual(Uint8Array.of(1, 2, 3));
+});
+
+it('reads a file that spans several chunks', async () => {
+  const bytes = randomBytes(9_000_000);
+  addFile(URI, bytes);
+  const pickedDocument = await documentPicker.pickDocument();
+
+  expect(bytes.equals(await pickedDocument.readBytes())).toBe(true);
 });
 
 it('deletes the temporary copy on release', async () => {

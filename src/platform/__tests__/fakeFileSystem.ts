@@ -90,6 +90,12 @@ export class File {
 export class FileHandle {
   constructor(entry) {
     this.entry = entry;
+    this.offset = 0;
+  }
+
+  readBytes(length) {
+    this.offset += length;
+    return this.entry.bytes.slice(this.offset - length, this.offset);
   }
 
   writeBytes(bytes) {
@@ -127,7 +133,7 @@ export class Directory {
   }
 }
 
-export const FileMode = { WriteOnly: 'w' };
+export const FileMode = { ReadOnly: 'r', WriteOnly: 'w' };
 
 export const Paths = {
   cache: new Directory('file:///cache'),
