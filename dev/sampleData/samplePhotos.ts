@@ -1,7 +1,7 @@
 import { Asset } from 'expo-asset';
 
 import type { PlatformAdapters } from '@/platform/types';
-import { importPhoto } from '@/services/photoFiles';
+import { importPhoto } from '@/services/photoStorage';
 
 import type { PhotosByRecordId } from './sampleShop';
 

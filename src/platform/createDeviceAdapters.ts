@@ -4,7 +4,7 @@ import { Paths } from 'expo-file-system';
 import { openSettings } from 'expo-linking';
 import { Platform } from 'react-native';
 
-import { PHOTO_DIRECTORY } from '@/services/photoFiles';
+import { PHOTO_DIRECTORY } from '@/services/photoStorage';
 
 import { backupExclusionModule } from '../../modules/backup-exclusion';
 import { storeBillingModule } from '../../modules/store-billing';

@@ -19,6 +19,7 @@ import { deleteSale, recordSale, updateSale, type SaleDetails, type SaleInput } 
 import type { AppData, FeeRule, Settings } from '@/core/schema';
 import { deleteFeeRule, saveFeeRule, updateSettings } from '@/core/settings';
 import type { PlatformAdapters } from '@/platform/types';
+import { deleteExportFiles } from '@/services/exports/exportFile';
 
 import type { AppStore, Commit } from './appStore';
 
@@ -108,6 +109,10 @@ export function createActions(store: AppStore, adapters: PlatformAdapters): AppA
 
     undoCommit: (commit) => commitChange((data) => revertCommit(data, commit)),
     replaceData,
-    deleteAllData: () => replaceData(createEmptyAppData(adapters.locale.currencyCode)),
+    async deleteAllData() {
+      const commit = await replaceData(createEmptyAppData(adapters.locale.currencyCode));
+      await deleteExportFiles(adapters);
+      return commit;
+    },
   };
 }

@@ -5,7 +5,7 @@ import { AppError } from '@/core/errors';
 import type { AppData } from '@/core/schema';
 import type { PlatformAdapters } from '@/platform/types';
 import { createPersistence } from '@/services/persistence/persistence';
-import { deleteOrphanedPhotoFiles, deleteUnreferencedPhotoFiles } from '@/services/photoFiles';
+import { deleteOrphanedPhotoFiles, deleteUnreferencedPhotoFiles } from '@/services/photoStorage';
 
 export interface Commit {
   previousData: AppData;

@@ -44,6 +44,7 @@ export function createFakeAdapters(overrides = {}) {
       pickFromCamera: jest.fn(async () => ({ status: 'picked', uris: ['file:///camera.heic'] })),
       pickFromLibrary: jest.fn(async () => ({ status: 'picked', uris: ['file:///library.png'] })),
       takePendingUris: jest.fn(async () => []),
+      releaseImage: jest.fn(async () => {}),
     },
     imageResizer: {
       resizeToJpeg: jest.fn(async (uri) => ({

@@ -8,7 +8,7 @@ import {
   type ProgressListener,
   type ProgressTracker,
 } from '../exports/progress';
-import { getPhotoPath, PHOTO_DIRECTORY } from '../photoFiles';
+import { getPhotoPath, PHOTO_DIRECTORY } from '../photoStorage';
 import { BACKUP_JSON_PATH, serializeBackupJson } from './backupJson';
 import { assertWithinLimit } from './backupLimits';
 import { estimateArchiveBytes, writeZipArchive, type ZipInput } from './zipWriter';

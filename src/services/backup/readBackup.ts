@@ -7,7 +7,7 @@ import {
   type ProgressListener,
   type ProgressTracker,
 } from '../exports/progress';
-import { getPhotoPath } from '../photoFiles';
+import { getPhotoPath } from '../photoStorage';
 import {
   BACKUP_JSON_PATH,
   countBackupRecords,

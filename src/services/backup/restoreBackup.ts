@@ -4,7 +4,7 @@ import type { FileStorage, PlatformAdapters } from '@/platform/types';
 
 import { assertAvailableBytes } from '../exports/exportFile';
 import { createProgressTracker, type ProgressListener } from '../exports/progress';
-import { deletePhotoFiles, getPhotoPath } from '../photoFiles';
+import { deletePhotoFiles, getPhotoPath } from '../photoStorage';
 import type { ArchivedPhoto, VerifiedBackup } from './readBackup';
 import { readZipEntry } from './zipReader';
 

@@ -1,3 +1,4 @@
+import { exportMaterialsPdf } from '@/services/exports/materialsPdf';
 import { createNumberFormatter } from '@/i18n/numberFormat';
 import {
   buildAppData,
@@ -147,6 +148,15 @@ describe('changing the currency', () => {
 });
 
 describe('deleteAllData', () => {
+  it('deletes the last exported file', async () => {
+    const { adapters, actions, getData } = await createTestStore({ data: buildHoopsShop() });
+    await exportMaterialsPdf(adapters, getData());
+
+    await actions.deleteAllData();
+
+    expect(adapters.cacheFiles.files.size).toBe(0);
+  });
+
   it('keeps only the unlock', async () => {
     const data = buildHoopsShop({ settings: { proUnlocked: true, defaultHourlyRate: 2000 } });
     const { adapters, actions } = await createTestStore({ data });

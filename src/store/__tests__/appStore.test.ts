@@ -1,4 +1,4 @@
-import { importPhoto } from '@/services/photoFiles';
+import { importPhoto } from '@/services/photoStorage';
 import { buildAppData, buildHoopsShop, buildPhoto, buildSaleInput } from '@test/builders';
 import { createTestStore, loadStoredData, seedDevice } from '@test/createTestStore';
 import { createFakeAdapters, GERMAN_LOCALE } from '@test/fakes/fakeAdapters';

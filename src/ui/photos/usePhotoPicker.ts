@@ -6,7 +6,7 @@ import { useAsyncHandler } from '@/hooks/useAsyncHandler';
 import { photoStrings } from '@/i18n/photos';
 import { useDialogs } from '@/providers/DialogProvider';
 import { useAdapters, useAppStore } from '@/providers/StoreProvider';
-import { deleteUnreferencedPhotoFiles, importPhoto } from '@/services/photoFiles';
+import { deleteUnreferencedPhotoFiles, importPhotos } from '@/services/photoStorage';
 
 export type PhotoSource = 'camera' | 'library';
 
@@ -29,17 +29,16 @@ export function usePhotoPicker(
   const writtenPathsRef = useRef<string[]>([]);
   const freeSlotCount = maxCount - photos.length;
 
-  async function importPhotos(uris: string[]): Promise<void> {
+  async function addPhotos(uris: string[]): Promise<void> {
     if (uris.length === 0) return;
-    await dialogs.runWithProgress(photoStrings.adding, async () => {
-      let nextPhotos = photos;
-      for (const uri of uris.slice(0, freeSlotCount)) {
-        const photo = await importPhoto(adapters, uri);
+    let nextPhotos = photos;
+    await dialogs.runWithProgress(photoStrings.adding, () =>
+      importPhotos(adapters, uris, freeSlotCount, (photo) => {
         writtenPathsRef.current.push(photo.fileUri);
         nextPhotos = [...nextPhotos, photo];
         onChange(nextPhotos);
-      }
-    });
+      }),
+    );
   }
 
   async function explainDeniedAccess(source: PhotoSource): Promise<void> {
@@ -61,14 +60,14 @@ export function usePhotoPicker(
     const result = await (source === 'camera'
       ? imagePicker.pickFromCamera()
       : imagePicker.pickFromLibrary(freeSlotCount));
-    if (result.status === 'picked') await importPhotos(result.uris);
+    if (result.status === 'picked') await addPhotos(result.uris);
     if (result.status === 'denied') await explainDeniedAccess(source);
   }
 
-  const importPendingPhotos = useAsyncHandler(async () =>
-    importPhotos(await adapters.imagePicker.takePendingUris()),
+  const addPendingPhotos = useAsyncHandler(async () =>
+    addPhotos(await adapters.imagePicker.takePendingUris()),
   );
-  const onMount = useEffectEvent(importPendingPhotos);
+  const onMount = useEffectEvent(addPendingPhotos);
 
   useEffect(() => {
     void onMount();

@@ -34,6 +34,23 @@ export async function importPhoto(adapters: PlatformAdapters, sourceUri: string)
   }
 }
 
+/**
+ * Imports up to `maxCount` picked images, one at a time. Afterwards it deletes the picker's copies
+ * of all `sourceUris`, which still hold location metadata.
+ */
+export async function importPhotos(
+  adapters: PlatformAdapters,
+  sourceUris: readonly string[],
+  maxCount: number,
+  onImported: (photo: Photo) => void,
+): Promise<void> {
+  try {
+    for (const uri of sourceUris.slice(0, maxCount)) onImported(await importPhoto(adapters, uri));
+  } finally {
+    await Promise.allSettled(sourceUris.map((uri) => adapters.imagePicker.releaseImage(uri)));
+  }
+}
+
 /** Never rejects: `deleteOrphanedPhotoFiles` retries a failed deletion at the next launch. */
 export async function deletePhotoFiles(
   files: FileStorage,

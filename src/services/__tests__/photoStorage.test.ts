@@ -2,7 +2,7 @@ import { buildPhoto } from '@test/builders';
 import { createFakeAdapters } from '@test/fakes/fakeAdapters';
 import { createFakeFileStorage } from '@test/fakes/fakeFileStorage';
 
-import { deleteOrphanedPhotoFiles, importPhoto } from '../photoFiles';
+import { deleteOrphanedPhotoFiles, importPhoto, importPhotos } from '../photoStorage';
 
 const SOURCE_URI = 'file:///camera.heic';
 
@@ -15,6 +15,27 @@ function createFileStorage(paths) {
   for (const path of paths) fileStorage.files.set(path, new Uint8Array(1));
   return fileStorage;
 }
+
+describe('importPhotos', () => {
+  const SOURCE_URIS = ['file:///first.heic', 'file:///second.heic'];
+
+  it('imports no more than maxCount images', async () => {
+    const onImported = jest.fn();
+
+    await importPhotos(createFakeAdapters(), SOURCE_URIS, 1, onImported);
+
+    expect(onImported).toHaveBeenCalledTimes(1);
+  });
+
+  it('releases every source image, also after a failure', async () => {
+    const adapters = createFakeAdapters();
+    adapters.imageResizer.resizeToJpeg.mockRejectedValueOnce(new Error('decode failed'));
+
+    await expect(importPhotos(adapters, SOURCE_URIS, 5, jest.fn())).rejects.toThrow();
+
+    expect(adapters.imagePicker.releaseImage.mock.calls.flat()).toEqual(SOURCE_URIS);
+  });
+});
 
 describe('importPhoto', () => {
   it('writes the resized image under a path relative to the document directory', async () => {
