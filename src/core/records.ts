@@ -59,9 +59,9 @@ export function validateRecord<T>(schema: z.ZodType<T>, record: NoInfer<T>): T {
   return result.data;
 }
 
-/** Returns the fields of `editedValues` that differ. A removed field is returned as undefined. */
+/** Returns the fields of `editedValues` that differ. Set a field to undefined to clear it. */
 export function pickChangedFields<T extends object>(initialValues: T, editedValues: T): Partial<T> {
-  const keys = Object.keys({ ...initialValues, ...editedValues }) as (keyof T)[];
+  const keys = Object.keys(editedValues) as (keyof T)[];
   const changedEntries = keys
     .filter((key) => JSON.stringify(editedValues[key]) !== JSON.stringify(initialValues[key]))
     .map((key) => [key, editedValues[key]]);

@@ -8,7 +8,13 @@ describe('pickChangedFields', () => {
     expect(pickChangedFields(initialValues, editedValues)).toStrictEqual({ name: 'Soy wax' });
   });
 
-  it('returns a removed optional field as undefined', () => {
-    expect(pickChangedFields({ note: 'Gift' }, {})).toStrictEqual({ note: undefined });
+  it('returns a cleared optional field as undefined', () => {
+    expect(pickChangedFields({ note: 'Gift' }, { note: undefined })).toStrictEqual({
+      note: undefined,
+    });
+  });
+
+  it('ignores the fields of the record that the form does not edit', () => {
+    expect(pickChangedFields({ id: 'wax', stock: 5 }, { stock: 4 })).toStrictEqual({ stock: 4 });
   });
 });
