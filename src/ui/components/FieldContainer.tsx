@@ -31,7 +31,7 @@ export function FieldRow({ children }: { children: ReactNode }): ReactElement {
 export function FieldRowAction({ children }: { children: ReactNode }): ReactElement {
   const { fontScale } = useWindowDimensions();
   const labelHeight = typography.label.lineHeight * fontScale + LABEL_GAP;
-  return <View style={{ marginTop: useStackedLayout() ? 0 : labelHeight }}>{children}</View>;
+  return <View style={{ paddingTop: useStackedLayout() ? 0 : labelHeight }}>{children}</View>;
 }
 
 export interface FieldContainerProps {

@@ -33,11 +33,12 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  main: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_MAIN_WIDTH },
-  stackedMain: { flexBasis: '100%' },
+  // Yoga wraps on `minWidth`, but ignores the `flexBasis` of a line's only flexible child.
+  main: { flex: 1, minWidth: MIN_MAIN_WIDTH },
+  stackedMain: { minWidth: '100%' },
   trailing: { maxWidth: '100%', marginLeft: 'auto', alignItems: 'flex-end', gap: spacing.xs },
   stackedTrailing: {
-    flex: 1,
+    width: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -1,5 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { BaseInput, type BaseInputProps } from './BaseInput';
 import { FieldContainer, useFieldStyles, type FieldContainerProps } from './FieldContainer';
@@ -13,6 +20,17 @@ export interface TextFieldProps extends FieldContainerProps, BaseInputProps {
   leading?: ReactNode;
   trailing?: ReactNode;
   boxStyle?: StyleProp<ViewStyle>;
+}
+
+/** TalkBack skips the label of an input that has text or a placeholder, but reads its hint. */
+function getAccessibilityHint(label: string, detail: string | undefined): string | undefined {
+  return Platform.OS === 'android' ? [label, detail].filter(Boolean).join(', ') : detail;
+}
+
+/** iOS applies `selectTextOnFocus` only when JavaScript moves the focus, not a tap or Next. */
+function selectFocusedText(text = ''): void {
+  const input = TextInput.State.currentlyFocusedInput() as TextInput | null;
+  input?.setSelection(0, text.length);
 }
 
 export function TextField({
@@ -53,11 +71,12 @@ export function TextField({
         {prefix ? <Affix text={prefix} /> : null}
         <BaseInput
           aria-label={label}
-          accessibilityHint={error ?? suffix}
+          accessibilityHint={getAccessibilityHint(label, error ?? suffix)}
           // Android selects all again when a focused input is resized, so the next key would replace the text.
           selectTextOnFocus={selectTextOnFocus && !isFocused}
           onFocus={(event) => {
             setIsFocused(true);
+            if (selectTextOnFocus && Platform.OS === 'ios') selectFocusedText(inputProps.value);
             onFocus?.(event);
           }}
           onBlur={(event) => {

@@ -44,7 +44,7 @@ export function ValueRow({
   const { fontScale } = useWindowDimensions();
   const minLabelWidth = Math.min(
     MAX_RESERVED_LABEL_WIDTH,
-    label.length * LABEL_WIDTH_PER_CHARACTER,
+    label.length * LABEL_WIDTH_PER_CHARACTER * fontScale,
   );
   const variantStyle = VARIANT_STYLES[variant];
   return (
@@ -57,7 +57,7 @@ export function ValueRow({
       <ThemedText
         variant={variantStyle.label}
         color={variantStyle.color}
-        style={[styles.label, { flexBasis: minLabelWidth * fontScale }]}
+        style={[styles.label, { minWidth: minLabelWidth }]}
       >
         {label}
         {note !== undefined && <SecondaryText>{`  ${note}`}</SecondaryText>}
@@ -78,6 +78,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
   nestedRow: { paddingLeft: MARKER_SIZE + spacing.sm },
   marker: { width: MARKER_SIZE, height: MARKER_SIZE, borderRadius: 3 },
-  label: { flexGrow: 1 },
+  label: { flex: 1 },
   value: { marginLeft: 'auto' },
 });

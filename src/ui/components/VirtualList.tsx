@@ -1,19 +1,25 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { layoutStyles } from '@/ui/theme';
-import { spacing } from '@/ui/tokens';
+import { ANIMATION_DURATION_MS, layout, spacing } from '@/ui/tokens';
 
 import { CardSegment } from './Card';
 
 /** The default anchoring would scroll the list when a search changes its first rows. */
 const NO_SCROLL_ANCHORING = { disabled: true };
 
-interface VirtualListProps<T> extends Pick<
-  FlashListProps<T>,
-  'onEndReached' | 'renderScrollComponent'
-> {
+const CHANGED_LIST_OPACITY = 0.6;
+
+/** Keeps the last rows, and a focused field with the button below it, above the keyboard. */
+function ListScrollView(props: ScrollViewProps): ReactElement {
+  return <KeyboardAwareScrollView bottomOffset={2 * layout.listItemHeight} {...props} />;
+}
+
+interface VirtualListProps<T> extends Pick<FlashListProps<T>, 'onEndReached'> {
   items: readonly T[];
   getKey: (item: T) => string;
   renderRow: (item: T) => ReactElement;
@@ -36,6 +42,13 @@ export function VirtualList<T>({
   bottomInset = 0,
   ...listProps
 }: VirtualListProps<T>): ReactElement {
+  // Rows are recycled, so the whole list fades in when rows are added or removed.
+  const opacity = useSharedValue(1);
+  useEffect(() => {
+    opacity.set(CHANGED_LIST_OPACITY);
+    opacity.set(withTiming(1, { duration: ANIMATION_DURATION_MS }));
+  }, [opacity, items.length]);
+
   function isGroupBoundary(item: T, neighbor: T | undefined): boolean {
     return (
       neighbor === undefined || grouping?.getGroupKey(item) !== grouping?.getGroupKey(neighbor)
@@ -59,18 +72,21 @@ export function VirtualList<T>({
   }
 
   return (
-    <FlashList
-      data={items}
-      keyExtractor={getKey}
-      renderItem={renderItem}
-      ListHeaderComponent={<View style={layoutStyles.contentColumn}>{header}</View>}
-      ListEmptyComponent={<View style={layoutStyles.contentColumn}>{emptyState}</View>}
-      contentContainerStyle={{ paddingBottom: spacing.xl + bottomInset }}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      {...listProps}
-    />
+    <Animated.View style={[layoutStyles.fill, { opacity }]}>
+      <FlashList
+        renderScrollComponent={ListScrollView}
+        data={items}
+        keyExtractor={getKey}
+        renderItem={renderItem}
+        ListHeaderComponent={<View style={layoutStyles.contentColumn}>{header}</View>}
+        ListEmptyComponent={<View style={layoutStyles.contentColumn}>{emptyState}</View>}
+        contentContainerStyle={{ paddingBottom: spacing.xl + bottomInset }}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        {...listProps}
+      />
+    </Animated.View>
   );
 }
 

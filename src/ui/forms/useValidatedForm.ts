@@ -7,7 +7,7 @@ import {
   type Path,
   type UseFormReturn,
 } from 'react-hook-form';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import type * as z from 'zod';
 
 import { useAsyncHandler } from '@/hooks/useAsyncHandler';
@@ -48,6 +48,8 @@ export function useValidatedForm<Values extends FieldValues, Output>({
     adapters.playHaptic('error');
     const firstIssue = schema.safeParse(form.getValues()).error?.issues[0];
     if (!firstIssue) return;
+    // Focusing the input that already has the focus would not scroll to it.
+    Keyboard.dismiss();
     form.setFocus(firstIssue.path.join('.') as Path<Values>);
     AccessibilityInfo.announceForAccessibility(firstIssue.message);
   }

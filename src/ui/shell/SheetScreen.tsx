@@ -23,6 +23,15 @@ function SheetFooter(props: BottomSheetFooterProps): ReactElement {
   return <BottomSheetFooter {...props}>{useContext(FooterContentContext)}</BottomSheetFooter>;
 }
 
+// The default background and handle are screen-reader stops that do nothing.
+function SheetBackground(): ReactElement {
+  return <View style={[StyleSheet.absoluteFill, useStyles().background]} />;
+}
+
+function SheetHandle(): ReactElement {
+  return <View style={useStyles().handle} />;
+}
+
 interface SheetScreenProps {
   title: string;
   subtitle?: string;
@@ -80,8 +89,8 @@ export function SheetScreen({
             // Leaves horizontal swipes to the chip rows.
             activeOffsetY={[-spacing.sm, spacing.sm]}
             failOffsetX={[-spacing.lg, spacing.lg]}
-            backgroundStyle={styles.background}
-            handleIndicatorStyle={styles.handle}
+            backgroundComponent={SheetBackground}
+            handleComponent={SheetHandle}
             footerComponent={SheetFooter}
             onClose={closeScreen}
           >
@@ -111,11 +120,18 @@ const useStyles = createThemedStyles((colors) => ({
   sheetColumn: { flex: 1, paddingHorizontal: 0, overflow: 'hidden', pointerEvents: 'box-none' },
   background: {
     backgroundColor: colors.surface,
-    borderRadius: 0,
+
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
-  handle: { width: 40, height: 5, backgroundColor: colors.divider },
+  handle: {
+    width: 40,
+    height: 5,
+    alignSelf: 'center',
+    marginVertical: 10,
+    borderRadius: radii.pill,
+    backgroundColor: colors.divider,
+  },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginRight: -spacing.md },
   footer: { gap: spacing.sm, paddingTop: spacing.md, backgroundColor: colors.surface },
 }));

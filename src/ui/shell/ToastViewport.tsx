@@ -44,6 +44,8 @@ function ToastCard({ tone, text, undoableCommit }: ToastMessage): ReactElement {
         {undoableCommit && (
           <Touchable
             aria-label={commonStrings.undo}
+            // The toast's swipe handler would take over any tap that moves by 2 points.
+            cancelable={false}
             onPress={() => undoCommit(undoableCommit)}
             style={styles.undoButton}
           >

@@ -21,24 +21,35 @@ import {
 } from '@/ui/restock/restockForm';
 import { layout, spacing } from '@/ui/tokens';
 
-interface ShoppingRowProps {
-  material: Material;
-  /** The typed text of a checked row. The list owns it, because it recycles rows on scrolling. */
-  draft: RestockFormValues | undefined;
-  /** An undefined `draft` unchecks the row. */
-  onDraftChange: (materialId: string, draft: RestockFormValues | undefined) => void;
+/** The state of one row. The list owns it, because it recycles rows on scrolling. */
+export interface RestockDraft {
+  isChecked: boolean;
+  /** Kept while the row is unchecked. */
+  values: RestockFormValues;
 }
 
-function InlineRestockForm({ material, draft, onDraftChange }: ShoppingRowProps): ReactElement {
+const EMPTY_DRAFT: RestockDraft = { isChecked: false, values: EMPTY_RESTOCK_FORM_VALUES };
+
+interface ShoppingRowProps {
+  material: Material;
+  draft?: RestockDraft;
+  onDraftChange: (materialId: string, draft: RestockDraft) => void;
+}
+
+function InlineRestockForm({
+  material,
+  draft,
+  onDraftChange,
+}: Required<ShoppingRowProps>): ReactElement {
   const showToast = useShowToast();
   const { schema, save } = useRestockFormOptions(material);
   const { form, submitForm } = useValidatedForm({
     schema,
-    defaultValues: draft ?? EMPTY_RESTOCK_FORM_VALUES,
+    defaultValues: draft.values,
     async save(amounts) {
-      showToast(await save(amounts));
       Keyboard.dismiss();
-      onDraftChange(material.id, undefined);
+      showToast(await save(amounts));
+      onDraftChange(material.id, EMPTY_DRAFT);
     },
   });
 
@@ -47,7 +58,8 @@ function InlineRestockForm({ material, draft, onDraftChange }: ShoppingRowProps)
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values }) => onDraftChange(material.id, { ...values }),
+        callback: ({ values }) =>
+          onDraftChange(material.id, { isChecked: true, values: { ...values } }),
       }),
     [subscribe, material.id, onDraftChange],
   );
@@ -67,15 +79,18 @@ function InlineRestockForm({ material, draft, onDraftChange }: ShoppingRowProps)
   );
 }
 
-export const ShoppingRow = memo(function ShoppingRow(props: ShoppingRowProps): ReactElement {
-  const { material, draft, onDraftChange } = props;
+export const ShoppingRow = memo(function ShoppingRow({
+  material,
+  draft = EMPTY_DRAFT,
+  onDraftChange,
+}: ShoppingRowProps): ReactElement {
   const adapters = useAdapters();
   const formatter = useFormatter();
-  const isChecked = draft !== undefined;
+  const { isChecked } = draft;
 
   function toggleChecked(): void {
     adapters.playHaptic('selection');
-    onDraftChange(material.id, isChecked ? undefined : EMPTY_RESTOCK_FORM_VALUES);
+    onDraftChange(material.id, { ...draft, isChecked: !isChecked });
   }
 
   return (
@@ -88,7 +103,14 @@ export const ShoppingRow = memo(function ShoppingRow(props: ShoppingRowProps): R
         isChecked={isChecked}
         onPress={toggleChecked}
       />
-      {isChecked && <InlineRestockForm key={material.id} {...props} />}
+      {isChecked && (
+        <InlineRestockForm
+          key={material.id}
+          material={material}
+          draft={draft}
+          onDraftChange={onDraftChange}
+        />
+      )}
     </>
   );
 });

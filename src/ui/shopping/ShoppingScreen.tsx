@@ -3,8 +3,6 @@ import { router, useScrollToTop } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
-import type { ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import type { Material } from '@/core/schema';
 import { useAppData } from '@/hooks/useAppData';
@@ -18,18 +16,9 @@ import { IconButton } from '@/ui/components/IconButton';
 import { ScreenHeader } from '@/ui/components/ScreenHeader';
 import { VirtualList } from '@/ui/components/VirtualList';
 import { formatStockAndPrice } from '@/ui/materials/stockLabels';
-import type { RestockFormValues } from '@/ui/restock/restockForm';
 import { ScreenContainer } from '@/ui/shell/ScreenContainer';
-import { layout } from '@/ui/tokens';
-import { useStackedLayout } from '@/ui/useStackedLayout';
 
-import { ShoppingRow } from './ShoppingRow';
-
-/** Keeps the focused field and the Add button, which is below it when stacked, above the keyboard. */
-function ShoppingScrollView(props: ScrollViewProps): ReactElement {
-  const bottomOffset = (useStackedLayout() ? 2 : 1) * layout.listItemHeight;
-  return <KeyboardAwareScrollView bottomOffset={bottomOffset} {...props} />;
-}
+import { ShoppingRow, type RestockDraft } from './ShoppingRow';
 
 export function ShoppingScreen(): ReactElement {
   const materials = selectLowStockMaterials(useAppData());
@@ -38,8 +27,8 @@ export function ShoppingScreen(): ReactElement {
   const listRef = useRef<FlashListRef<Material>>(null);
   useScrollToTop(listRef);
 
-  const [drafts, setDrafts] = useState(new Map<string, RestockFormValues | undefined>());
-  const updateDraft = useCallback((materialId: string, draft: RestockFormValues | undefined) => {
+  const [drafts, setDrafts] = useState(new Map<string, RestockDraft>());
+  const updateDraft = useCallback((materialId: string, draft: RestockDraft) => {
     setDrafts((currentDrafts) => new Map(currentDrafts).set(materialId, draft));
   }, []);
 
@@ -78,7 +67,6 @@ export function ShoppingScreen(): ReactElement {
             onDraftChange={updateDraft}
           />
         )}
-        renderScrollComponent={ShoppingScrollView}
         emptyState={
           <EmptyState
             icon={ShoppingBasket}
