@@ -1,7 +1,29 @@
+const androidPreset = require('jest-expo/android/jest-preset');
+const iosPreset = require('jest-expo/ios/jest-preset');
+
 const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/src/$1',
   '^@test/(.*)$': '<rootDir>/test/$1',
 };
+
+/** Packages published as ES modules that the presets do not transform. */
+const ES_MODULE_PACKAGES = '@shopify/flash-list|gifted-charts-core|lucide-react-native';
+
+function createNativeProject(platform, preset) {
+  const [nodeModulesPattern, ...otherPatterns] = preset.transformIgnorePatterns;
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
+    moduleNameMapper,
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [`${nodeModulesPattern}(?!${ES_MODULE_PACKAGES})`, ...otherPatterns],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/mockNativeModules.ts',
+      '<rootDir>/test/support/failOnConsoleOutput.ts',
+    ],
+  };
+}
 
 module.exports = {
   testTimeout: 120_000,
@@ -12,5 +34,7 @@ module.exports = {
       testMatch: ['<rootDir>/{src,dev,test}/**/*.test.ts'],
       moduleNameMapper,
     },
+    createNativeProject('ios', iosPreset),
+    createNativeProject('android', androidPreset),
   ],
 };
