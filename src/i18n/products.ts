@@ -48,6 +48,7 @@ export const productStrings = {
   other: 'Other',
   laborNote: (minutes: number, hourlyRate: string): string =>
     `${formatInteger(minutes)} min at ${hourlyRate}`,
+  roundingNote: 'Added up before rounding',
   totalCost: 'Total cost',
   priceGuide: 'Price guide',
   suggested: (multiplier: string): string => `Suggested ×${multiplier}`,

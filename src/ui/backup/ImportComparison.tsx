@@ -8,6 +8,7 @@ import { Card } from '@/ui/components/Card';
 import { SecondaryText } from '@/ui/components/SecondaryText';
 import { ThemedText } from '@/ui/components/ThemedText';
 import { layoutStyles } from '@/ui/theme';
+import { spacing } from '@/ui/tokens';
 
 interface ImportComparisonProps {
   backupData: AppData;
@@ -19,7 +20,7 @@ interface ImportComparisonProps {
 export function ImportComparison({ backupData, currentData }: ImportComparisonProps): ReactElement {
   const { formatNumber } = useFormatter();
   const { backupColumn, phoneColumn } = backupStrings;
-  const nameStyle = useWindowDimensions().fontScale > 1 ? styles.stackedName : layoutStyles.fill;
+  const nameStyle = useWindowDimensions().fontScale > 1 ? styles.stackedName : styles.name;
 
   return (
     <Card>
@@ -62,6 +63,7 @@ export function ImportComparison({ backupData, currentData }: ImportComparisonPr
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: spacing.xs },
+  name: { width: 76 },
   stackedName: { width: '100%' },
 });

@@ -38,6 +38,8 @@ export interface FieldContainerProps {
   /** The visible label, which the control also uses as its accessibility label. */
   label: string;
   isLabelHidden?: boolean;
+  /** Shares the label's line, so that it can appear without moving the control. */
+  labelNote?: string;
   error?: string;
   hint?: string;
   /** The width below which the field moves to its own line of a `FieldRow`. */
@@ -47,6 +49,7 @@ export interface FieldContainerProps {
 export function FieldContainer({
   label,
   isLabelHidden = false,
+  labelNote,
   error,
   hint,
   minWidth = 0,
@@ -61,9 +64,12 @@ export function FieldContainer({
   return (
     <View style={[styles.container, isInRow && rowStyle]}>
       {!isLabelHidden && (
-        <ThemedText variant="label" aria-hidden>
-          {label}
-        </ThemedText>
+        <View style={styles.labelRow}>
+          <ThemedText variant="label" aria-hidden>
+            {label}
+          </ThemedText>
+          {labelNote !== undefined && <SecondaryText variant="caption">{labelNote}</SecondaryText>}
+        </View>
       )}
       {children}
       {error !== undefined && <FieldError message={error} />}
@@ -92,6 +98,13 @@ export const useFieldStyles = createThemedStyles((colors) => ({
   },
   stack: { gap: spacing.md },
   container: { gap: LABEL_GAP },
+  labelRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
+  },
   box: {
     minHeight: layout.fieldHeight,
     flexDirection: 'row',

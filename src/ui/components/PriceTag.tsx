@@ -4,15 +4,24 @@ import Svg, { Path } from 'react-native-svg';
 
 import { createThemedStyles, useTheme } from '@/ui/theme';
 import { radii, spacing } from '@/ui/tokens';
+import { isLongAmount } from '@/ui/useStackedLayout';
 
-import { ThemedText } from './ThemedText';
+import { ThemedText, type ThemedTextProps } from './ThemedText';
 
 const POINT_WIDTH = 14;
 const HOLE_SIZE = 6;
+const MAX_LONG_AMOUNT_FONT_SCALE = 1.3;
 
 interface PriceTagProps {
   text: string;
   isLarge?: boolean;
+}
+
+/** A long amount is set small, so that it does not break across lines. */
+function getTextSize(text: string, isLarge: boolean): ThemedTextProps {
+  if (isLongAmount(text))
+    return { variant: 'link', maxFontSizeMultiplier: MAX_LONG_AMOUNT_FONT_SCALE };
+  return { variant: isLarge ? 'detailTitle' : 'sectionTitle', isTabular: true };
 }
 
 export function PriceTag({ text, isLarge = false }: PriceTagProps): ReactElement {
@@ -36,7 +45,7 @@ export function PriceTag({ text, isLarge = false }: PriceTagProps): ReactElement
       </View>
       <View style={styles.body}>
         <View style={styles.hole} />
-        <ThemedText variant={isLarge ? 'detailTitle' : 'sectionTitle'} color="onAccent" isTabular>
+        <ThemedText {...getTextSize(text, isLarge)} color="onAccent">
           {text}
         </ThemedText>
       </View>

@@ -36,6 +36,7 @@ function selectFocusedText(text = ''): void {
 export function TextField({
   label,
   isLabelHidden,
+  labelNote,
   error,
   hint,
   minWidth,
@@ -55,6 +56,7 @@ export function TextField({
     <FieldContainer
       label={label}
       isLabelHidden={isLabelHidden}
+      labelNote={labelNote}
       error={error}
       hint={hint}
       minWidth={minWidth}

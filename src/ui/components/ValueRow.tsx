@@ -10,8 +10,8 @@ import { ThemedText } from './ThemedText';
 
 const MARKER_SIZE = 10;
 /** The value moves below the label when it would leave less than this for each character. */
-const LABEL_WIDTH_PER_CHARACTER = 9;
-const MAX_RESERVED_LABEL_WIDTH = 170;
+const LABEL_WIDTH_PER_CHARACTER = 8.5;
+const MAX_RESERVED_LABEL_WIDTH = 150;
 
 const VARIANT_STYLES = {
   regular: { label: 'body', value: 'rowTitle', color: 'textPrimary' },

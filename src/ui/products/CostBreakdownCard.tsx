@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { calculateQuantityCost } from '@/core/materialPrice';
+import { roundToMinorUnits, sumAmounts } from '@/core/money';
 import type { ProductPricing } from '@/core/pricing';
 import { requireRecord } from '@/core/records';
 import type { Material, Product } from '@/core/schema';
@@ -19,15 +21,25 @@ import { getMarginBadge } from './pricingLabels';
 
 type CostLine = Pick<ValueRowProps, 'label' | 'value'>;
 
+interface CostPartProps extends ValueRowProps {
+  lines: CostLine[];
+  footnote?: string;
+}
+
 /** One part of the cost. A single line becomes the note; several are listed below. */
-function CostPart({ lines, ...rowProps }: ValueRowProps & { lines: CostLine[] }): ReactElement {
+function CostPart({ lines, footnote, ...rowProps }: CostPartProps): ReactElement {
   if (lines.length <= 1) return <ValueRow note={lines[0]?.label} {...rowProps} />;
   return (
     <View style={styles.part}>
       <ValueRow {...rowProps} />
       {lines.map((line, index) => (
-        <ValueRow key={index} variant="nested" {...line} />
+        <ValueRow key={index} variant="nested" label={line.label} value={line.value} />
       ))}
+      {footnote !== undefined && (
+        <SecondaryText variant="caption" align="right">
+          {footnote}
+        </SecondaryText>
+      )}
     </View>
   );
 }
@@ -51,8 +63,11 @@ export function CostBreakdownCard({
     return {
       label: `${material.name}, ${formatQuantity(quantity, material.unitLabel)}`,
       value: formatLineCost(material, quantity),
+      roundedCost: roundToMinorUnits(calculateQuantityCost(material, quantity)),
     };
   });
+  const hasRoundingDifference =
+    sumAmounts(materialLines.map((line) => line.roundedCost)) !== pricing.materialCost;
   const otherLines = product.otherCosts.map(({ label, amount }) => ({
     label,
     value: formatMoney(amount),
@@ -81,6 +96,7 @@ export function CostBreakdownCard({
         markerColor="chartMaterials"
         value={formatMoney(pricing.materialCost)}
         lines={materialLines}
+        footnote={hasRoundingDifference ? productStrings.roundingNote : undefined}
       />
       <ValueRow
         label={productStrings.labor}

@@ -78,7 +78,7 @@ export function SaleFields({
             control={control}
             name="pieceCount"
             label={saleStrings.pieces}
-            hint={pieceCount > 1 ? saleStrings.orderTotal(formatMoney(orderTotal)) : undefined}
+            labelNote={pieceCount > 1 ? saleStrings.orderTotal(formatMoney(orderTotal)) : undefined}
             minCount={1}
             maxCount={FIELD_BOUNDS.pieceCount}
           />

@@ -12,6 +12,7 @@ import { SecondaryText } from '@/ui/components/SecondaryText';
 import { ThemedText } from '@/ui/components/ThemedText';
 import { createThemedStyles, layoutStyles } from '@/ui/theme';
 import { radii, spacing } from '@/ui/tokens';
+import { useStackedLayout } from '@/ui/useStackedLayout';
 
 import { SheetScrollView } from './SheetScrollView';
 import { ToastViewport } from './ToastViewport';
@@ -55,6 +56,7 @@ export function SheetScreen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const closeScreen = useCloseScreen();
+  const isStacked = useStackedLayout();
   const [footerHeight, setFooterHeight] = useState(0);
 
   const footer = (
@@ -96,7 +98,7 @@ export function SheetScreen({
           >
             <SheetScrollView footerHeight={footerHeight}>
               <View style={styles.header}>
-                {leading}
+                {!isStacked && leading}{' '}
                 <View style={layoutStyles.fill}>
                   <ThemedText variant="detailTitle" role="heading" numberOfLines={3}>
                     {title}

@@ -15,6 +15,7 @@ import { SplitRow } from '@/ui/components/SplitRow';
 import { TextLink } from '@/ui/components/TextLink';
 import { ThemedText } from '@/ui/components/ThemedText';
 import { spacing } from '@/ui/tokens';
+import { useStackedLayout } from '@/ui/useStackedLayout';
 
 import { PurchaseNotice } from './PurchaseNotice';
 import { usePurchase } from './usePurchase';
@@ -26,6 +27,7 @@ export function PlanCard({
   data: AppData;
 }): ReactElement {
   const { runningOperation, failure, runOperation } = usePurchase();
+  const isStacked = useStackedLayout();
 
   if (settings.proUnlocked) {
     return (
@@ -40,8 +42,12 @@ export function PlanCard({
   }
 
   const purchaseButtons = (
-    <View style={styles.buttons}>
-      <Button label={upgradeStrings.upgrade} onPress={() => router.navigate('/upgrade')} />
+    <View style={[styles.buttons, isStacked && styles.stackedButtons]}>
+      <Button
+        style={styles.upgradeButton}
+        label={upgradeStrings.upgrade}
+        onPress={() => router.navigate('/upgrade')}
+      />
       <TextLink
         label={runningOperation ? upgradeStrings.restoring : upgradeStrings.restore}
         onPress={() => runOperation('restore')}
@@ -65,4 +71,8 @@ export function PlanCard({
   );
 }
 
-const styles = StyleSheet.create({ buttons: { flexGrow: 1, flexShrink: 1, gap: spacing.md } });
+const styles = StyleSheet.create({
+  buttons: { alignItems: 'center', gap: spacing.md },
+  stackedButtons: { width: '100%', paddingTop: spacing.sm },
+  upgradeButton: { alignSelf: 'stretch' },
+});
