@@ -16,6 +16,7 @@ function createNativeProject(platform, preset) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
     moduleNameMapper,
+    clearMocks: true,
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [`${nodeModulesPattern}(?!${ES_MODULE_PACKAGES})`, ...otherPatterns],
     setupFilesAfterEnv: [

@@ -23,6 +23,11 @@ export function buildPickedDocument(bytes) {
   };
 }
 
+/** Returns a promise that never settles, to hold an adapter call in progress. */
+export function createPendingPromise() {
+  return new Promise(() => {});
+}
+
 /** PlatformAdapters in memory. Script an outcome with `mockResolvedValueOnce` on its method. */
 export function createFakeAdapters(overrides = {}) {
   const cacheFiles = createFakeFileStorage('file:///cache/');

@@ -27,11 +27,14 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
-/** The second press arrives before the work that the first one started has finished. */
-export function doublePressButton(name) {
+/** Both presses arrive before the next render, as they do while the JavaScript thread is busy. */
+export async function doublePressButton(name) {
   const button = getControl('button', name);
-  fireEvent.press(button);
-  return dispatchEvent(button, 'press');
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await flushPendingWork();
 }
 
 export function openTab(name) {

@@ -31,10 +31,14 @@ export function listLabels(pattern = /./) {
   return getActiveScope().queryAllByLabelText(pattern).map(getAccessibilityLabel);
 }
 
+/** Returns the view that holds the field's label, input box and message. */
+export function getFieldContainer(label) {
+  return getHostParent(getHostParent(getField(label)));
+}
+
 /** Returns the message under the field, or undefined when the field is valid. */
 export function getFieldError(label) {
-  const inputBox = getHostParent(getField(label));
-  return within(getHostParent(inputBox)).queryByRole('alert')?.props.children;
+  return within(getFieldContainer(label)).queryByRole('alert')?.props.children;
 }
 
 export function getHostParent({ parent }) {

@@ -32,3 +32,8 @@ export async function restartApp({ adapters, initialUrl }) {
   screen.unmount();
   await renderApp({ adapters, initialUrl });
 }
+
+// `renderRouter` leaves fake timers on, which would stall the next test's asynchronous setup.
+beforeEach(() => {
+  jest.useRealTimers();
+});
