@@ -5,5 +5,6 @@ import { ProductsScreen } from '@/ui/products/ProductsScreen';
 
 export default function ProductsRoute(): ReactElement {
   const { filter } = useLocalSearchParams<{ filter?: string }>();
-  return <ProductsScreen filterName={filter} />;
+  // The key resets the search text, which would otherwise hide rows of a newly chosen filter.
+  return <ProductsScreen key={filter} filterName={filter} />;
 }

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import * as reports from '@/core/reports';
 import { buildAppData, buildHoopsShop, buildProduct, buildSale } from '@test/builders';
 import { navigateBack, returnToForeground } from '@test/support/deviceEvents';
-import { advanceTime, openTab, pressButton } from '@test/support/interactions';
+import { advanceTime, fillFields, openTab, pressButton } from '@test/support/interactions';
 import { getControl, listLabels } from '@test/support/queries';
 import { renderApp } from '@test/support/renderApp';
 import { buildMaterials } from '@test/support/shops';
@@ -63,6 +63,19 @@ describe('lists on Home', () => {
     await openTab('Products');
 
     expect(listLabels(/Cost/)).toHaveLength(2);
+  });
+
+  it('clears an earlier product search on "See all"', async () => {
+    await renderApp({
+      data: buildHoopsShop({ product: { finishedStock: 0 } }),
+      initialUrl: '/products',
+    });
+    await fillFields({ 'Search products': 'candle' });
+    await openTab('Home');
+
+    await pressButton('See all: Sold out');
+
+    expect(listLabels(/Cost/)).toHaveLength(1);
   });
 
   it('makes a sold-out product from its row', async () => {
