@@ -61,12 +61,17 @@ interface DialogApi {
 const PROGRESS_RENDER_DELAY_MS = 50;
 
 function createDialogApi(setDialog: (dialog: Dialog | null) => void): DialogApi {
+  let resolveLastChoice: ((value: null) => void) | undefined;
+
   function requestChoice<T>(
     content: DialogContent,
     choices: readonly DialogChoice<T>[],
   ): Promise<T | null> {
     Keyboard.dismiss();
+    // A replaced dialog counts as dismissed, so that its caller does not wait forever.
+    resolveLastChoice?.(null);
     return new Promise((resolve) => {
+      resolveLastChoice = resolve;
       function close(choiceIndex: number | null): void {
         setDialog(null);
         resolve(choiceIndex === null ? null : (choices[choiceIndex]?.value ?? null));

@@ -11,6 +11,7 @@ import {
   doublePressButton,
   fillFields,
   pressButton,
+  pressButtonsAtOnce,
   pressControl,
 } from '@test/support/interactions';
 import { getControl, getField, listLabels, queryDialog } from '@test/support/queries';
@@ -180,6 +181,19 @@ describe('a double tap', () => {
     await doublePressButton('Close');
 
     expect(screen).toHavePathname('/product/hoops');
+  });
+});
+
+describe('two buttons pressed at once', () => {
+  it('both keep working after one dialog replaced the other', async () => {
+    await renderApp({ data: buildPhotoShop(), initialUrl: '/expense/expense/edit' });
+    await fillFields({ Amount: '35' });
+    await pressButtonsAtOnce(['Delete expense', 'Cancel']);
+    await pressButton('Keep editing');
+
+    await pressButton('Delete expense');
+
+    expect(queryDialog()).toHaveTextContent(/Delete “Stall fee”\?/);
   });
 });
 

@@ -27,14 +27,15 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
-/** Both presses arrive before the next render, as they do while the JavaScript thread is busy. */
-export async function doublePressButton(name) {
-  const button = getControl('button', name);
-  act(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
+/** All presses arrive before the next render, as they do while the JavaScript thread is busy. */
+export async function pressButtonsAtOnce(names) {
+  const buttons = names.map((name) => getControl('button', name));
+  act(() => buttons.forEach((button) => fireEvent.press(button)));
   await flushPendingWork();
+}
+
+export function doublePressButton(name) {
+  return pressButtonsAtOnce([name, name]);
 }
 
 export function openTab(name) {
