@@ -60,6 +60,21 @@ describe('screen readers', () => {
     expect(listControls().filter(({ role, label }) => !role || !label)).toEqual([]);
   });
 
+  it('find one control for each list row and each tab', async () => {
+    await renderApp({ data: buildHoopsShop(), initialUrl: '/materials' });
+
+    expect(listControls().map(({ role, label }) => `${role}: ${label}`)).toEqual([
+      'button: Add material',
+      'textbox: Search by name or tag',
+      'button: Silver wire, $2.00 / m, 10 m in stock',
+      'tab: Home',
+      'tab: Materials',
+      'button: Sold!',
+      'tab: Products',
+      'tab: Shopping',
+    ]);
+  });
+
   it('hear a toast', async () => {
     await renderApp({ data: buildHoopsShop(), initialUrl: '/product/hoops/sell' });
 
