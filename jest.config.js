@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const androidPreset = require('jest-expo/android/jest-preset');
 const iosPreset = require('jest-expo/ios/jest-preset');
 
@@ -27,6 +29,8 @@ function createNativeProject(platform, preset) {
 }
 
 module.exports = {
+  // The default leaves one core idle, which doubles the run time on two cores.
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 120_000,
   projects: [
     {

@@ -11,7 +11,7 @@ import { loadStoredData } from '@test/createTestStore';
 import { fillFields, pressButton } from '@test/support/interactions';
 import { getControl, getField, getFieldError, listLabels } from '@test/support/queries';
 import { renderApp } from '@test/support/renderApp';
-import { buildMaterials } from '@test/support/shops';
+import { buildMaterials, buildProducts } from '@test/support/shops';
 
 describe('Products list', () => {
   it('finds a product by name and shows its cost, price, profit and stock', async () => {
@@ -24,6 +24,18 @@ describe('Products list', () => {
     expect(listLabels(/Cost/)).toEqual([
       'Silver hoops, Cost $17.50, Price $40.00, $22.50 profit, 2 in stock',
     ]);
+  });
+
+  it('renders only the first rows of 500 products', async () => {
+    await renderApp({
+      data: buildAppData({ products: buildProducts(500) }),
+      initialUrl: '/products',
+    });
+
+    const rowLabels = listLabels(/^Product \d/);
+
+    expect(rowLabels[0]).toMatch(/^Product 1,/);
+    expect(rowLabels.length).toBeLessThan(20);
   });
 });
 

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -18,3 +19,8 @@ jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
   ...jest.requireActual('react-native/Libraries/ReactNative/RendererProxy'),
   findNodeHandle: () => 1,
 }));
+
+// Jest has no layout. With this size for every view, a virtualized list renders its first rows.
+View.prototype.measureLayout.mockImplementation((_ancestor, onSuccess) =>
+  onSuccess(0, 0, PHONE_WINDOW.width, 72),
+);

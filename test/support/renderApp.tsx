@@ -10,6 +10,9 @@ import { flushPendingWork } from './interactions';
 
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
+// React captures a stack trace for every element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 12;
+
 /** Launches the real routes on a phone that has `data` saved, under fake timers. */
 export async function renderApp({
   data,
