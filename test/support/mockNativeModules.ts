@@ -20,7 +20,9 @@ jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
   findNodeHandle: () => 1,
 }));
 
-// Jest has no layout. With this size for every view, a virtualized list renders its first rows.
+/** Jest has no layout. With this size for every view, a virtualized list renders its first rows. */
+const VIEW_SIZE = { width: 390, height: 72 };
+
 View.prototype.measureLayout.mockImplementation((_ancestor, onSuccess) =>
-  onSuccess(0, 0, PHONE_WINDOW.width, 72),
+  onSuccess(0, 0, VIEW_SIZE.width, VIEW_SIZE.height),
 );
