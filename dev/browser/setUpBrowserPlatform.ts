@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
-import { TextInput } from 'react-native';
+import { AccessibilityInfo, TextInput } from 'react-native';
 
 import { createStorage } from '@/platform/storage';
 
@@ -14,8 +14,11 @@ import { browserDocumentPicker, createBrowserImagePicker } from './pickers';
 import { readQueryOptions } from './queryOptions';
 import { browserSharing } from './sharing';
 
-/** `BottomSheetTextInput` calls this method on blur. react-native-web has only its older name. */
-function polyfillCurrentlyFocusedInput(): void {
+/** Adds the React Native methods that react-native-web lacks. */
+function polyfillReactNative(): void {
+  Object.assign(AccessibilityInfo, {
+    announceForAccessibilityWithOptions: AccessibilityInfo.announceForAccessibility,
+  });
   Object.assign(TextInput.State, {
     currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
   });
@@ -35,7 +38,7 @@ function preventClippedViewScrolling(): void {
 
 export async function setUpBrowserPlatform(): Promise<DevPlatform> {
   const options = readQueryOptions();
-  polyfillCurrentlyFocusedInput();
+  polyfillReactNative();
   preventClippedViewScrolling();
   // The style sheet in public/index.html reads this attribute.
   document.documentElement.dataset.insets = options.insets;

@@ -7,10 +7,10 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import type { Commit } from '@/store/appStore';
 
+import { announceText } from './announceText';
 import { useAdapters, useAppStore } from './StoreProvider';
 import { useRequiredContext } from './useRequiredContext';
 
@@ -41,7 +41,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
       setToast(nextToast);
       if (!nextToast) return;
       adapters.playHaptic(nextToast.tone);
-      AccessibilityInfo.announceForAccessibility(nextToast.text);
+      announceText(nextToast.text);
     },
     [adapters],
   );

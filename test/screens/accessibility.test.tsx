@@ -1,6 +1,6 @@
 import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/testing-library';
-import { AccessibilityInfo, TextInput, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Platform, TextInput, StyleSheet } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { buildPhotoShop } from '@/services/backup/__tests__/backupHelpers';
@@ -61,17 +61,18 @@ describe('screen readers', () => {
   });
 
   it('find one control for each list row and each tab', async () => {
+    const tabRole = Platform.OS === 'ios' ? 'button' : 'tab';
     await renderApp({ data: buildHoopsShop(), initialUrl: '/materials' });
 
     expect(listControls().map(({ role, label }) => `${role}: ${label}`)).toEqual([
       'button: Add material',
       'textbox: Search by name or tag',
       'button: Silver wire, $2.00 / m, 10 m in stock',
-      'tab: Home',
-      'tab: Materials',
+      `${tabRole}: Home`,
+      `${tabRole}: Materials`,
       'button: Sold!',
-      'tab: Products',
-      'tab: Shopping',
+      `${tabRole}: Products`,
+      `${tabRole}: Shopping`,
     ]);
   });
 
@@ -80,7 +81,10 @@ describe('screen readers', () => {
 
     await pressButton('Confirm sale');
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Sold Silver hoops');
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+      'Sold Silver hoops',
+      { queue: true },
+    );
   });
 
   it('hear the first validation message', async () => {
@@ -88,7 +92,10 @@ describe('screen readers', () => {
 
     await pressButton('Save');
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter a name');
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+      'Enter a name',
+      { queue: true },
+    );
   });
 });
 

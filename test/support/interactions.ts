@@ -1,6 +1,6 @@
 import { act, fireEvent } from '@testing-library/react-native';
 
-import { getControl, getField } from './queries';
+import { getControl, getField, getTab } from './queries';
 
 const FLUSH_STEP_MS = 100;
 const FLUSH_STEP_COUNT = 3;
@@ -39,7 +39,7 @@ export function doublePressButton(name) {
 }
 
 export function openTab(name) {
-  return pressControl('tab', name);
+  return dispatchEvent(getTab(name), 'press');
 }
 
 /** Replaces the text of each field, in the order given. */

@@ -18,6 +18,10 @@ export function getControl(role, name) {
   return getActiveScope().getByRole(role, { name });
 }
 
+export function getTab(name) {
+  return within(screen.getByTestId('tab-bar')).getByRole(/tab|button/, { name });
+}
+
 export function getField(label) {
   return getActiveScope().getByLabelText(label);
 }

@@ -7,10 +7,11 @@ import {
   type Path,
   type UseFormReturn,
 } from 'react-hook-form';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 import type * as z from 'zod';
 
 import { useAsyncHandler } from '@/hooks/useAsyncHandler';
+import { announceText } from '@/providers/announceText';
 import { useAdapters } from '@/providers/StoreProvider';
 
 /** Options for `setValue` that treat the change as if the user had typed it. */
@@ -51,7 +52,7 @@ export function useValidatedForm<Values extends FieldValues, Output>({
     // Focusing the input that already has the focus would not scroll to it.
     Keyboard.dismiss();
     form.setFocus(firstIssue.path.join('.') as Path<Values>);
-    AccessibilityInfo.announceForAccessibility(firstIssue.message);
+    announceText(firstIssue.message);
   }
 
   async function saveOnce(output: Output): Promise<void> {

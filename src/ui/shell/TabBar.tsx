@@ -7,7 +7,7 @@ import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Spool from 'lucide-react-native/icons/spool';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { commonStrings } from '@/i18n/common';
 import { useStoreSelector } from '@/providers/StoreProvider';
@@ -34,7 +34,8 @@ function TabButton({ label, icon, isSelected, badgeCount, onPress }: TabButtonPr
   const color = isSelected ? 'primary' : 'textSecondary';
   return (
     <Touchable
-      role="tab"
+      // iOS has no trait for the `tab` role.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-selected={isSelected}
       aria-label={badgeCount > 0 ? commonStrings.tabWithBadge(label, badgeCount) : label}
       accessibilityShowsLargeContentViewer

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { useAsyncHandler } from '@/hooks/useAsyncHandler';
 import { upgradeStrings } from '@/i18n/upgrade';
+import { announceText } from '@/providers/announceText';
 import { useActions, useAdapters } from '@/providers/StoreProvider';
 
 export type PurchaseFailure = keyof typeof upgradeStrings.notices;
@@ -31,12 +31,12 @@ export function usePurchase(): Purchase {
     if (result.status === 'ok') {
       await actions.updateSettings({ proUnlocked: true });
       adapters.playHaptic('success');
-      AccessibilityInfo.announceForAccessibility(upgradeStrings.unlockedMessage);
+      announceText(upgradeStrings.unlockedMessage);
     } else {
       const nextFailure =
         result.status === 'cancelled' ? (result.reason ?? 'cancelled') : 'unavailable';
       setFailure(nextFailure);
-      AccessibilityInfo.announceForAccessibility(upgradeStrings.notices[nextFailure]);
+      announceText(upgradeStrings.notices[nextFailure]);
     }
   });
 
