@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildHoopsShop, TODAY } from '@test/builders';
 import { loadStoredData } from '@test/createTestStore';
-import { fillFields, pressButton, pressControl } from '@test/support/interactions';
-import { getControl, getField, getFieldError, listLabels } from '@test/support/queries';
+import { fillFields, openTab, pressButton, pressControl } from '@test/support/interactions';
+import { getControl, getField, getFieldError, getTab, listLabels } from '@test/support/queries';
 import { renderApp } from '@test/support/renderApp';
 
 describe('Shopping Memo', () => {
@@ -18,7 +18,7 @@ describe('Shopping Memo', () => {
   it('counts the low-stock materials on its tab', async () => {
     await renderApp({ data });
 
-    expect(getControl('tab', 'Shopping')).toHaveAccessibleName('Shopping, 1 to restock');
+    expect(getTab('Shopping')).toHaveAccessibleName('Shopping, 1 to restock');
   });
 
   it('keeps 4.4 + 0.2 + 0.4 listed at the threshold of 5', async () => {
@@ -65,6 +65,32 @@ describe('Shopping Memo', () => {
     await pressButton('Undo');
 
     expect(await loadStoredData(adapters)).toEqual(data);
+    expect(getControl('checkbox', 'Silver wire')).not.toBeChecked();
+  });
+
+  it('keeps the typed quantity of a row that is unchecked and checked again', async () => {
+    await renderApp({ data, initialUrl: '/shopping' });
+    await pressControl('checkbox', 'Silver wire');
+    await fillFields({ Restock: '10' });
+
+    await pressControl('checkbox', 'Silver wire');
+    await pressControl('checkbox', 'Silver wire');
+
+    expect(getField('Restock')).toHaveDisplayValue('10');
+  });
+
+  it('lists a material unchecked after it has left the memo and returned', async () => {
+    await renderApp({ data, initialUrl: '/shopping' });
+    await pressControl('checkbox', 'Silver wire');
+
+    await openTab('Materials');
+    for (const stock of ['20', '3']) {
+      await pressButton('Silver wire');
+      await fillFields({ 'In stock': stock });
+      await pressButton('Save');
+    }
+    await openTab('Shopping');
+
     expect(getControl('checkbox', 'Silver wire')).not.toBeChecked();
   });
 

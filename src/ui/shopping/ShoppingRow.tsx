@@ -14,19 +14,10 @@ import { useValidatedForm } from '@/ui/forms/useValidatedForm';
 import { formatStockAndPrice } from '@/ui/materials/stockLabels';
 import { RecordThumbnail } from '@/ui/photos/RecordThumbnail';
 import { RestockFields } from '@/ui/restock/RestockFields';
-import {
-  EMPTY_RESTOCK_FORM_VALUES,
-  useRestockFormOptions,
-  type RestockFormValues,
-} from '@/ui/restock/restockForm';
+import { EMPTY_RESTOCK_FORM_VALUES, useRestockFormOptions } from '@/ui/restock/restockForm';
 import { layout, spacing } from '@/ui/tokens';
 
-/** The state of one row. The list owns it, because it recycles rows on scrolling. */
-export interface RestockDraft {
-  isChecked: boolean;
-  /** Kept while the row is unchecked. */
-  values: RestockFormValues;
-}
+import type { RestockDraft } from './useRestockDrafts';
 
 const EMPTY_DRAFT: RestockDraft = { isChecked: false, values: EMPTY_RESTOCK_FORM_VALUES };
 

@@ -2,7 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { router, useScrollToTop } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
-import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 
 import type { Material } from '@/core/schema';
 import { useAppData } from '@/hooks/useAppData';
@@ -18,7 +18,8 @@ import { VirtualList } from '@/ui/components/VirtualList';
 import { formatStockAndPrice } from '@/ui/materials/stockLabels';
 import { ScreenContainer } from '@/ui/shell/ScreenContainer';
 
-import { ShoppingRow, type RestockDraft } from './ShoppingRow';
+import { ShoppingRow } from './ShoppingRow';
+import { useRestockDrafts } from './useRestockDrafts';
 
 export function ShoppingScreen(): ReactElement {
   const materials = selectLowStockMaterials(useAppData());
@@ -27,10 +28,7 @@ export function ShoppingScreen(): ReactElement {
   const listRef = useRef<FlashListRef<Material>>(null);
   useScrollToTop(listRef);
 
-  const [drafts, setDrafts] = useState(new Map<string, RestockDraft>());
-  const updateDraft = useCallback((materialId: string, draft: RestockDraft) => {
-    setDrafts((currentDrafts) => new Map(currentDrafts).set(materialId, draft));
-  }, []);
+  const { drafts, updateDraft } = useRestockDrafts();
 
   const shareList = useAsyncHandler(() => {
     const lines = materials.map(
