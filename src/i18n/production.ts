@@ -14,6 +14,7 @@ export const productionStrings = {
   shortage: (quantity: string): string => `${quantity} short`,
   stockChange: (before: number, after: number): string =>
     `${formatInteger(before)} now, ${formatInteger(after)} after`,
+  deductionNote: 'These materials come out of your stock, and the finished pieces go in.',
   shortageNote: (materialNames: string[]): string =>
     `${materialNames.length === 1 ? materialNames[0] : formatCount(materialNames.length, 'material')} will be set to 0 and listed on your shopping memo.`,
   confirm: (pieceCount: number): string =>

@@ -56,7 +56,8 @@ export const productStrings = {
   feeOf: (fee: string): string => `${fee} fee`,
   yourProfit: 'Your profit',
   unreachablePrice: 'None',
-  unreachableMargin: 'With this fee, no price can keep that margin.',
+  unreachableMargin: (marginLabel: string): string =>
+    `With this fee, no price keeps a ${marginLabel}.`,
   sales: 'Sales',
   soldCount: 'Sold',
   totalProfit: 'Total profit',

@@ -5,7 +5,7 @@ export const saleStrings = {
   priceEach: 'Price each',
   price: 'Price',
   pieces: 'Pieces',
-  orderTotal: (total: string): string => `Order total ${total}`,
+  orderTotal: (total: string): string => `Total ${total}`,
   applyProductPrice: (price: string): string => `Use product price ${price}`,
   platform: 'Platform',
   platformPlaceholder: 'Where it sold',

@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 const MIN_STACKED_FONT_SCALE = 1.35;
 const MIN_ROW_WINDOW_WIDTH = 360;
 const MIN_LONG_ROW_WINDOW_WIDTH = 600;
-const MAX_INLINE_AMOUNT_LENGTH = 12;
+const MAX_INLINE_AMOUNT_LENGTH = 11;
 const MAX_INLINE_NAME_LENGTH = 36;
 
 /** Returns whether a formatted amount leaves too little room for text beside it on a phone. */

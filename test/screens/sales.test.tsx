@@ -37,7 +37,7 @@ describe('Record Sale', () => {
 
     await pressButton('Increase Pieces');
 
-    expect(screen.getByText('Order total $80.00')).toBeOnTheScreen();
+    expect(screen.getByText('Total $80.00')).toBeOnTheScreen();
     expect(listLabels()).toContain('Your profit, $45.00, After $35.00 cost');
   });
 

@@ -31,6 +31,11 @@ export interface ValueRowProps {
   markerColor?: ColorName;
 }
 
+/** Keeps `31 sales` on one line. */
+function joinNumbersToUnits(text: string): string {
+  return text.replace(/(\d) /g, '$1\u00a0');
+}
+
 /** A label with its value at the end of the line, read as one focus stop. */
 export function ValueRow({
   label,
@@ -60,7 +65,7 @@ export function ValueRow({
         style={[styles.label, { minWidth: minLabelWidth }]}
       >
         {label}
-        {note !== undefined && <SecondaryText>{`  ${note}`}</SecondaryText>}
+        {note !== undefined && <SecondaryText>{`  ${joinNumbersToUnits(note)}`}</SecondaryText>}
       </ThemedText>
       <ThemedText
         variant={variantStyle.value}

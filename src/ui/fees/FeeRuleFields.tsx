@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { calculatePlatformFee } from '@/core/fees';
-import { parseMoney } from '@/core/money';
 import type { AppData } from '@/core/schema';
 import { feeStrings } from '@/i18n/fees';
 import { useFormatter } from '@/providers/FormatterProvider';
@@ -10,6 +9,7 @@ import { Card, Divider } from '@/ui/components/Card';
 import { FieldRow } from '@/ui/components/FieldContainer';
 import { SecondaryText } from '@/ui/components/SecondaryText';
 import { ValueRow } from '@/ui/components/ValueRow';
+import { readDraftAmount } from '@/ui/forms/draftValues';
 import { FormMoneyField, FormNumberField, FormTextField } from '@/ui/forms/FormFields';
 import { USER_EDIT } from '@/ui/forms/useValidatedForm';
 import { PlatformChips } from '@/ui/sales/PlatformChips';
@@ -27,7 +27,7 @@ interface FeeRuleFieldsProps {
 export function FeeRuleFields({ form, data }: FeeRuleFieldsProps): ReactElement {
   const { control } = form;
   const formatter = useFormatter();
-  const { currencyDecimals, decimalSeparator, formatMoney } = formatter;
+  const { formatMoney } = formatter;
   const [platform, percentText, fixedAmountText] = useWatch({
     control,
     name: ['platform', 'feePercent', 'fixedAmount'],
@@ -39,7 +39,7 @@ export function FeeRuleFields({ form, data }: FeeRuleFieldsProps): ReactElement 
   const exampleFee = calculatePlatformFee(examplePrice, {
     platform,
     feePercent: createFeePercentSchema(formatter).safeParse(percentText).data ?? 0,
-    fixedAmount: parseMoney(fixedAmountText, currencyDecimals, decimalSeparator) ?? 0,
+    fixedAmount: readDraftAmount(fixedAmountText, formatter),
   });
 
   return (

@@ -6,11 +6,12 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 
-import { parseDecimal } from '@/core/quantity';
 import { useFormatter } from '@/providers/FormatterProvider';
 import { IntegerStepper } from '@/ui/components/IntegerStepper';
 import { TextField, type TextFieldProps } from '@/ui/components/TextField';
 import { layout, spacing } from '@/ui/tokens';
+
+import { readDraftQuantity } from './draftValues';
 
 const DIGIT_WIDTH = 10;
 
@@ -86,11 +87,11 @@ export function FormStepperField<Values extends FieldValues, Output>({
   name,
   ...stepperProps
 }: FormFieldProps<Values, Output> & { minCount: number; maxCount: number }): ReactElement {
-  const { decimalSeparator } = useFormatter();
+  const formatter = useFormatter();
   const inputProps = useFieldBinding({ control, name });
   return (
     <IntegerStepper
-      count={Math.round(parseDecimal(inputProps.value, decimalSeparator) ?? 0)}
+      count={Math.round(readDraftQuantity(inputProps.value, formatter))}
       minWidth={2 * layout.minTouchSize + estimateFieldWidth(inputProps.value)}
       {...stepperProps}
       {...inputProps}

@@ -67,7 +67,7 @@ export function usePhotoPicker(
   const addPendingPhotos = useAsyncHandler(async () =>
     addPhotos(await adapters.imagePicker.takePendingUris()),
   );
-  const onMount = useEffectEvent(addPendingPhotos);
+  const onMount = useEffectEvent(() => freeSlotCount > 0 && addPendingPhotos());
 
   useEffect(() => {
     void onMount();

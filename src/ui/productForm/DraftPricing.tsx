@@ -1,14 +1,13 @@
 import { createContext, type PropsWithChildren, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { parseMoney } from '@/core/money';
 import { calculateProductPricing, type CostBreakdown, type ProductPricing } from '@/core/pricing';
-import { parseDecimal } from '@/core/quantity';
 import { useFormatter } from '@/providers/FormatterProvider';
 import { useStoreSelector } from '@/providers/StoreProvider';
 import { useRequiredContext } from '@/providers/useRequiredContext';
 import { selectMaterialsById } from '@/store/selectors';
 import { ThemedText } from '@/ui/components/ThemedText';
+import { readDraftAmount, readDraftQuantity } from '@/ui/forms/draftValues';
 
 import type { ProductSectionProps } from './productFormSchema';
 
@@ -19,7 +18,7 @@ export function DraftPricingProvider({
   form,
   children,
 }: PropsWithChildren<ProductSectionProps>): ReactElement {
-  const { currencyDecimals, decimalSeparator } = useFormatter();
+  const formatter = useFormatter();
   // A material created from the picker is added to the form while the form is hidden.
   const materialsById = useStoreSelector(({ data }) => selectMaterialsById(data));
   const [materialLines, hourlyRate, productionMinutes, otherCosts, sellingPrice] = useWatch({
@@ -27,18 +26,18 @@ export function DraftPricingProvider({
     name: ['materialLines', 'hourlyRate', 'productionMinutes', 'otherCosts', 'sellingPrice'],
   });
 
-  const readAmount = (text: string): number =>
-    parseMoney(text, currencyDecimals, decimalSeparator) ?? 0;
-  const readQuantity = (text: string): number => parseDecimal(text, decimalSeparator) ?? 0;
   const draft = {
     materialLines: materialLines.map((line) => ({
       ...line,
-      quantity: readQuantity(line.quantity),
+      quantity: readDraftQuantity(line.quantity, formatter),
     })),
-    hourlyRate: readAmount(hourlyRate),
-    productionMinutes: readQuantity(productionMinutes),
-    otherCosts: otherCosts.map((cost) => ({ ...cost, amount: readAmount(cost.amount) })),
-    sellingPrice: readAmount(sellingPrice),
+    hourlyRate: readDraftAmount(hourlyRate, formatter),
+    productionMinutes: readDraftQuantity(productionMinutes, formatter),
+    otherCosts: otherCosts.map((cost) => ({
+      ...cost,
+      amount: readDraftAmount(cost.amount, formatter),
+    })),
+    sellingPrice: readDraftAmount(sellingPrice, formatter),
   };
 
   return (

@@ -5,7 +5,6 @@ import { useFieldArray, useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { FIELD_BOUNDS } from '@/core/bounds';
-import { parseDecimal } from '@/core/quantity';
 import { requireRecord } from '@/core/records';
 import type { Material } from '@/core/schema';
 import { commonStrings } from '@/i18n/common';
@@ -19,6 +18,7 @@ import { IconButton } from '@/ui/components/IconButton';
 import { SecondaryText } from '@/ui/components/SecondaryText';
 import { SplitRow } from '@/ui/components/SplitRow';
 import { ThemedText } from '@/ui/components/ThemedText';
+import { readDraftQuantity } from '@/ui/forms/draftValues';
 import { estimateFieldWidth, FormNumberField } from '@/ui/forms/FormFields';
 import { layoutStyles } from '@/ui/theme';
 import { spacing } from '@/ui/tokens';
@@ -42,11 +42,12 @@ function MaterialLineRow({
   material,
   onRemove,
 }: MaterialLineRowProps): ReactElement {
-  const { decimalSeparator, formatLineCost, formatMaterialPrice } = useFormatter();
+  const formatter = useFormatter();
+  const { formatLineCost, formatMaterialPrice } = formatter;
 
   const name = `materialLines.${index}.quantity` as const;
   const quantityText = useWatch({ control, name });
-  const lineCost = formatLineCost(material, parseDecimal(quantityText, decimalSeparator) ?? 0);
+  const lineCost = formatLineCost(material, readDraftQuantity(quantityText, formatter));
   const width = estimateFieldWidth(quantityText + material.unitLabel);
   const hasLongContent = width > MAX_INLINE_QUANTITY_WIDTH || isLongName(material.name);
   const isStacked = useStackedLayout(hasLongContent);

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import * as z from 'zod';
 
 import { FIELD_BOUNDS } from '@/core/bounds';
@@ -25,6 +26,7 @@ import { useModalForm } from '@/ui/forms/useModalForm';
 import { RecordThumbnail } from '@/ui/photos/RecordThumbnail';
 import type { RecordScreenProps } from '@/ui/shell/RecordGate';
 import { SheetScreen } from '@/ui/shell/SheetScreen';
+import { typography } from '@/ui/typography';
 
 function RequirementRow({
   material,
@@ -106,9 +108,18 @@ export function ProductionScreen({
           accessibilityDetails={[stockText]}
         />
       </ListCard>
-      {shortMaterialNames.length > 0 && (
-        <SecondaryText>{productionStrings.shortageNote(shortMaterialNames)}</SecondaryText>
+      {requirements.length > 0 && (
+        <SecondaryText style={styles.note}>
+          {shortMaterialNames.length > 0
+            ? productionStrings.shortageNote(shortMaterialNames)
+            : productionStrings.deductionNote}
+        </SecondaryText>
       )}
     </SheetScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  // A change of height would move the stepper while it is being tapped.
+  note: { minHeight: 2 * typography.secondary.lineHeight },
+});

@@ -35,17 +35,15 @@ function PlatformPriceCard({
     label: productStrings.marginOf(formatPercent(marginRate)),
     price: calculatePriceForMarginAfterFees(totalCost, marginRate, feeRule),
   }));
+  const unreachableMargin = marginPrices.find(({ price }) => price === null);
 
   return (
     <ListCard>
       <ListItem
         title={productStrings.afterFeesOn(feeRule.platform)}
-        subtitle={
-          marginPrices.some(({ price }) => price === null)
-            ? productStrings.unreachableMargin
-            : undefined
-        }
+        subtitle={unreachableMargin && productStrings.unreachableMargin(unreachableMargin.label)}
         trailing={<SecondaryText>{feeText}</SecondaryText>}
+        trailingAmount={formatMoney(feeAmount)}
         accessibilityDetails={[feeText]}
       />
       <StatRow

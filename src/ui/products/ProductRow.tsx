@@ -46,7 +46,7 @@ export const ProductRow = memo(function ProductRow({
           </ThemedText>
         </>
       }
-      trailingAmount={priceText}
+      trailingAmount={formatter.formatMoney(Math.max(product.sellingPrice, pricing.totalCost))}
       accessibilityDetails={[productStrings.priceOf(priceText), profitText, stockText]}
       onPress={() => router.navigate(`/product/${product.id}`)}
     />

@@ -2,8 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { parseMoney } from '@/core/money';
-import { parseDecimal } from '@/core/quantity';
 import { calculateRestockResult } from '@/core/restock';
 import type { Material } from '@/core/schema';
 import type { NumberFormatter } from '@/i18n/numberFormat';
@@ -11,6 +9,7 @@ import { shoppingStrings } from '@/i18n/shopping';
 import { useFormatter } from '@/providers/FormatterProvider';
 import { FieldRow } from '@/ui/components/FieldContainer';
 import { SecondaryText } from '@/ui/components/SecondaryText';
+import { readDraftAmount, readDraftQuantity } from '@/ui/forms/draftValues';
 import { FormMoneyField, FormNumberField } from '@/ui/forms/FormFields';
 import { layoutStyles } from '@/ui/theme';
 
@@ -24,10 +23,9 @@ function describeRestock(
   paidText: string,
   formatter: NumberFormatter,
 ): string {
-  const quantity = parseDecimal(quantityText, formatter.decimalSeparator);
+  const quantity = readDraftQuantity(quantityText, formatter);
   if (!quantity) return shoppingStrings.paidHint;
-  const paidAmount =
-    parseMoney(paidText, formatter.currencyDecimals, formatter.decimalSeparator) ?? 0;
+  const paidAmount = readDraftAmount(paidText, formatter);
   const result = calculateRestockResult(material, quantity, paidAmount);
   const stockText = shoppingStrings.stockBecomes(
     formatter.formatQuantity(result.stock, material.unitLabel),

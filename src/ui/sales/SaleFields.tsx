@@ -2,14 +2,13 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { FIELD_BOUNDS } from '@/core/bounds';
-import { parseMoney } from '@/core/money';
-import { parseDecimal } from '@/core/quantity';
 import type { AppData } from '@/core/schema';
 import { commonStrings } from '@/i18n/common';
 import { saleStrings } from '@/i18n/sales';
 import { useFormatter } from '@/providers/FormatterProvider';
 import { FieldRow } from '@/ui/components/FieldContainer';
 import { TextLink } from '@/ui/components/TextLink';
+import { readDraftAmount, readDraftQuantity } from '@/ui/forms/draftValues';
 import { formatOptionalMoneyInput } from '@/ui/forms/fieldSchemas';
 import { FormDateField } from '@/ui/forms/FormDateField';
 import { FormMoneyField, FormStepperField, FormTextField } from '@/ui/forms/FormFields';
@@ -32,7 +31,7 @@ function useProposedFee({ getValues, setValue }: SaleFormApi, proposedFeeText: s
 interface SaleFieldsProps {
   form: SaleFormApi;
   data: AppData;
-  /** A new order has any number of pieces; a correction concerns one sale. */
+  /** A new order can have several pieces; a correction concerns one sale. */
   mode: 'order' | 'correction';
   costPerPiece: number;
   /** The product's own price, offered when the typed price differs. */
@@ -50,7 +49,7 @@ export function SaleFields({
 }: SaleFieldsProps): ReactElement {
   const { control } = form;
   const formatter = useFormatter();
-  const { currencyDecimals, decimalSeparator, formatMoney, formatMoneyInput } = formatter;
+  const { formatMoney, formatMoneyInput } = formatter;
   const isOrder = mode === 'order';
   const [isFeeVisible, setIsFeeVisible] = useState(!isOrder || data.settings.feeRules.length > 0);
 
@@ -58,9 +57,9 @@ export function SaleFields({
     control,
     name: ['price', 'pieceCount', 'platform', 'feeAmount'],
   });
-  const price = parseMoney(priceText, currencyDecimals, decimalSeparator) ?? 0;
-  const feeAmount = parseMoney(feeText, currencyDecimals, decimalSeparator) ?? 0;
-  const pieceCount = Math.round(parseDecimal(pieceCountText, decimalSeparator) ?? 0) || 1;
+  const price = readDraftAmount(priceText, formatter);
+  const feeAmount = readDraftAmount(feeText, formatter);
+  const pieceCount = Math.round(readDraftQuantity(pieceCountText, formatter)) || 1;
   const orderTotal = price * pieceCount;
   const proposedFee = proposeFee(orderTotal, platform);
   useProposedFee(form, formatOptionalMoneyInput(proposedFee, formatter));

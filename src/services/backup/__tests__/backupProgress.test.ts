@@ -45,7 +45,7 @@ describe('on a device so slow that every step yields', () => {
       await runOperation(await createLargePhotoShop(), (fraction) => fractions.push(fraction));
 
       expect([fractions[0], fractions.at(-1)]).toEqual([0, 1]);
-      expect(fractions).toEqual(fractions.toSorted((left, right) => left - right));
+      expect(fractions).toEqual([...fractions].sort((left, right) => left - right));
       expect(new Set(fractions).size).toBeGreaterThan(3);
     },
   );
