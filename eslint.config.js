@@ -73,6 +73,12 @@ const HERMES_UNSUPPORTED_SYNTAX = [
   'Literal[regex.flags=/v/]',
 ].map((selector) => ({ selector, message: 'Hermes does not support this API.' }));
 
+const LITERAL_JSX_TEXT = {
+  selector:
+    'JSXText[value=/\\S|^ +$/], :matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal',
+  message: 'User text belongs in src/i18n, and a stray space outside Text is an error on a phone.',
+};
+
 module.exports = defineConfig([
   globalIgnores(['**/.expo', '**/dist', 'android', 'ios', 'coverage', 'test-results']),
   expoConfig,
@@ -84,7 +90,7 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
-      'no-restricted-syntax': ['error', ...HERMES_UNSUPPORTED_SYNTAX],
+      'no-restricted-syntax': ['error', LITERAL_JSX_TEXT, ...HERMES_UNSUPPORTED_SYNTAX],
     },
   },
   {

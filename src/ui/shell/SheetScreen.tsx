@@ -98,7 +98,7 @@ export function SheetScreen({
           >
             <SheetScrollView footerHeight={footerHeight}>
               <View style={styles.header}>
-                {!isStacked && leading}{' '}
+                {!isStacked && leading}
                 <View style={layoutStyles.fill}>
                   <ThemedText variant="detailTitle" role="heading" numberOfLines={3}>
                     {title}
