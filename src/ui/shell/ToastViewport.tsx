@@ -5,12 +5,12 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { useAsyncHandler } from '@/hooks/useAsyncHandler';
 import { commonStrings } from '@/i18n/common';
 import { useActions } from '@/providers/StoreProvider';
-import { useCurrentToast, useShowToast, type ToastMessage } from '@/providers/ToastProvider';
+import { useCurrentToast, useShowToast } from '@/providers/ToastProvider';
 import type { Commit } from '@/store/appStore';
 import { ThemedIcon } from '@/ui/components/ThemedIcon';
 import { ThemedText } from '@/ui/components/ThemedText';
@@ -20,11 +20,11 @@ import { ANIMATION_DURATION_MS, layout, radii, spacing } from '@/ui/tokens';
 
 const TONE_ICONS = { success: CircleCheck, warning: TriangleAlert, error: CircleAlert };
 
-const TOAST_CONFIG: ToastConfig = {
-  message: ({ props }: ToastConfigParams<ToastMessage>) => <ToastCard {...props} />,
-};
+// The card reads the toast from context: `Toast.show` serializes its props, and a commit holds all data.
+const TOAST_CONFIG: ToastConfig = { message: () => <ToastCard /> };
 
-function ToastCard({ tone, text, undoableCommit }: ToastMessage): ReactElement {
+function ToastCard(): ReactElement | null {
+  const toast = useCurrentToast();
   const styles = useStyles();
   const actions = useActions();
   const showToast = useShowToast();
@@ -34,6 +34,8 @@ function ToastCard({ tone, text, undoableCommit }: ToastMessage): ReactElement {
       showToast({ tone: 'success', text: commonStrings.undone });
   });
 
+  if (!toast) return null;
+  const { tone, text, undoableCommit } = toast;
   return (
     <View style={layoutStyles.contentColumn}>
       <View testID="toast" style={styles.card}>
@@ -73,7 +75,7 @@ export function ToastViewport({ position, inset = 0 }: ToastViewportProps): Reac
   const toast = useIsFocused() ? currentToast : null;
 
   useEffect(() => {
-    if (toast) Toast.show({ type: 'message', props: toast });
+    if (toast) Toast.show({ type: 'message' });
   }, [toast]);
 
   if (!toast) return null;
