@@ -24,6 +24,12 @@
         outline: none;
       }
 
+      /* A covered screen keeps its layout, as on a phone. At size 0, a list would mount every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
+
       /* A phone-width column in any window that is wider than a tablet. */
       @media (min-width: 901px) {
         html {

@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import { useMemo, useRef, useState, type RefObject } from 'react';
+import { useDeferredValue, useMemo, useRef, useState, type RefObject } from 'react';
 
 import { searchRecords, type SearchIndex } from '@/core/search';
 
@@ -9,12 +9,19 @@ export interface ListSearch<T> {
   /** Also scrolls the list to its first row. */
   setQuery: (query: string) => void;
   results: T[];
+  /** Whether there is nothing to search. */
+  isEmpty: boolean;
   listRef: RefObject<FlashListRef<T> | null>;
 }
 
 export function useListSearch<T>(searchIndex: SearchIndex<T>): ListSearch<T> {
   const [query, setQueryState] = useState('');
-  const results = useMemo(() => searchRecords(searchIndex, query), [searchIndex, query]);
+  // The typed character renders first, and a further keystroke interrupts the rows.
+  const deferredQuery = useDeferredValue(query);
+  const results = useMemo(
+    () => searchRecords(searchIndex, deferredQuery),
+    [searchIndex, deferredQuery],
+  );
   const listRef = useRef<FlashListRef<T>>(null);
   useScrollToTop(listRef);
 
@@ -23,5 +30,5 @@ export function useListSearch<T>(searchIndex: SearchIndex<T>): ListSearch<T> {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
-  return { query, setQuery, results, listRef };
+  return { query, setQuery, results, isEmpty: searchIndex.length === 0, listRef };
 }

@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
 
 import {
   darkColors,
@@ -21,8 +22,11 @@ export interface AppTheme {
 const lightTheme: AppTheme = { isDark: false, colors: lightColors, tints: lightTints };
 const darkTheme: AppTheme = { isDark: true, colors: darkColors, tints: darkTints };
 
+/** One subscription to the color scheme serves every text and row. */
+export const IsDarkContext = createContext(false);
+
 export function useTheme(): AppTheme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return useContext(IsDarkContext) ? darkTheme : lightTheme;
 }
 
 /** Builds the styles once per color scheme and returns a hook that selects the current ones. */

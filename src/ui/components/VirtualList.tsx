@@ -76,6 +76,7 @@ export function VirtualList<T>({
       <FlashList
         renderScrollComponent={ListScrollView}
         data={items}
+        drawDistance={2 * layout.listItemHeight}
         keyExtractor={getKey}
         renderItem={renderItem}
         ListHeaderComponent={<View style={layoutStyles.contentColumn}>{header}</View>}

@@ -5,18 +5,21 @@ import type { ReactElement } from 'react';
 import { commonStrings } from '@/i18n/common';
 import { recoveryStrings } from '@/i18n/recovery';
 import { EmptyState } from '@/ui/components/EmptyState';
+import { AppThemeProvider } from '@/ui/shell/AppThemeProvider';
 import { ScrollScreen } from '@/ui/shell/ScrollScreen';
 
 export function RenderErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
   return (
-    <ScrollScreen navigationBar="none">
-      <EmptyState
-        icon={TriangleAlert}
-        tone="warning"
-        title={recoveryStrings.crashTitle}
-        message={recoveryStrings.crashMessage}
-        action={{ label: commonStrings.tryAgain, onPress: retry }}
-      />
-    </ScrollScreen>
+    <AppThemeProvider>
+      <ScrollScreen navigationBar="none">
+        <EmptyState
+          icon={TriangleAlert}
+          tone="warning"
+          title={recoveryStrings.crashTitle}
+          message={recoveryStrings.crashMessage}
+          action={{ label: commonStrings.tryAgain, onPress: retry }}
+        />
+      </ScrollScreen>
+    </AppThemeProvider>
   );
 }

@@ -31,8 +31,7 @@ export function PickerScreen<T>({
   ...listProps
 }: PickerScreenProps<T>): ReactElement {
   const insets = useSafeAreaInsets();
-  const { query, setQuery, results, listRef } = search;
-  const isEmpty = query === '' && results.length === 0;
+  const { query, setQuery, results, isEmpty, listRef } = search;
 
   return (
     <ScreenContainer>

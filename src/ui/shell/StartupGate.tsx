@@ -7,7 +7,7 @@ import { LoadFailureScreen } from '@/ui/recovery/LoadFailureScreen';
 import { fontAssets } from '@/ui/typography';
 
 import { DialogViewport } from './DialogViewport';
-import { NavigationThemeProvider } from './NavigationThemeProvider';
+import { AppThemeProvider } from './AppThemeProvider';
 import { RootNavigator } from './RootNavigator';
 
 /** Keeps the splash screen until the fonts and data load. No screen mounts over unreadable data. */
@@ -22,9 +22,9 @@ export function StartupGate(): ReactElement | null {
 
   if (isStarting) return null;
   return (
-    <NavigationThemeProvider>
+    <AppThemeProvider>
       {loadStatus === 'ready' ? <RootNavigator /> : <LoadFailureScreen />}
       <DialogViewport />
-    </NavigationThemeProvider>
+    </AppThemeProvider>
   );
 }

@@ -2,8 +2,9 @@ import { DefaultTheme, ThemeProvider, type Theme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
 import { useEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
 
-import { useTheme } from '@/ui/theme';
+import { IsDarkContext, useTheme } from '@/ui/theme';
 import { typography } from '@/ui/typography';
 
 const TITLE_FONT = {
@@ -12,7 +13,7 @@ const TITLE_FONT = {
 } as const;
 
 /** Applies the app's colors and font to the native headers, the status bar and the root view. */
-export function NavigationThemeProvider({ children }: PropsWithChildren): ReactElement {
+function NavigationThemeProvider({ children }: PropsWithChildren): ReactElement {
   const { colors, isDark } = useTheme();
 
   useEffect(() => {
@@ -40,5 +41,14 @@ export function NavigationThemeProvider({ children }: PropsWithChildren): ReactE
       <StatusBar style="auto" />
       {children}
     </ThemeProvider>
+  );
+}
+
+/** Follows the phone's light or dark scheme. */
+export function AppThemeProvider({ children }: PropsWithChildren): ReactElement {
+  return (
+    <IsDarkContext value={useColorScheme() === 'dark'}>
+      <NavigationThemeProvider>{children}</NavigationThemeProvider>
+    </IsDarkContext>
   );
 }
