@@ -82,7 +82,12 @@ const LITERAL_JSX_TEXT = {
 module.exports = defineConfig([
   globalIgnores(['**/.expo', '**/dist', 'android', 'ios', 'coverage', 'test-results']),
   expoConfig,
-  { settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } } },
+  {
+    settings: {
+      'import/internal-regex': '^@(test)?/',
+      'import/resolver': { typescript: { project: './tsconfig.json' } },
+    },
+  },
   {
     files: [...SHIPPED_FILES, 'dev/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
@@ -110,6 +115,18 @@ module.exports = defineConfig([
     files: [...TEST_FILES, 'bench/**', '**/*.{js,mjs}'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
     rules: { 'import/no-unresolved': ['error', { ignore: ['^@test/'] }] },
+  },
+  {
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
+    },
   },
   // big.js and jszip export one constructor both as the default and by name.
   { rules: { 'import/no-named-as-default': 'off', 'import/no-named-as-default-member': 'off' } },

@@ -9,9 +9,9 @@ import { createProduct } from '@/core/products';
 import type { AppData, FeeRule } from '@/core/schema';
 import { updateSettings } from '@/core/settings';
 
-import { createRandom, type Random } from '../../bench/random';
 import { EDGE_MATERIALS, EDGE_PRODUCTS, MILLION_RUPIAH, THOUSAND_RUPIAH } from './edgeCatalog';
 import { recordOrders, type Order } from './recordOrders';
+import { createRandom, type Random } from '../../bench/random';
 
 const SEED = 1;
 const HISTORY_MONTH_COUNT = 15;

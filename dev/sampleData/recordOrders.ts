@@ -1,4 +1,4 @@
-import { calculatePlatformFee, findFeeRule } from '@/core/fees';
+import { proposeOrderFee } from '@/core/feeProposal';
 import { adjustFinishedStock } from '@/core/products';
 import { getRecord } from '@/core/records';
 import { recordSale, type SaleInput } from '@/core/sales';
@@ -7,8 +7,11 @@ import type { AppData } from '@/core/schema';
 export type Order = Omit<SaleInput, 'feeAmount'>;
 
 function recordOrder(data: AppData, order: Order, generateId: () => string): AppData {
-  const feeRule = findFeeRule(data.settings.feeRules, order.platform);
-  const feeAmount = feeRule ? calculatePlatformFee(order.price * order.pieceCount, feeRule) : 0;
+  const feeAmount = proposeOrderFee(
+    data.settings.feeRules,
+    order.price * order.pieceCount,
+    order.platform,
+  );
   const product = getRecord(data.products, order.productId);
   const products = adjustFinishedStock(data.products, product, order.pieceCount);
   return recordSale({ ...data, products }, { ...order, feeAmount }, generateId);

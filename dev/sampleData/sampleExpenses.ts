@@ -2,8 +2,8 @@ import { getDateKey, parseDateKey } from '@/core/dates';
 import type { ExpenseInput } from '@/core/expenses';
 import { compareKeys } from '@/core/text';
 
-import type { Random } from '../../bench/random';
 import { SAMPLE_MATERIALS } from './sampleMaterials';
+import type { Random } from '../../bench/random';
 
 /** Amounts are US cents. Months count from 1. */
 const OVERHEAD_SCHEDULE = [

@@ -4,9 +4,9 @@ import { setDate } from 'date-fns/setDate';
 
 import { getDateKey, parseDateKey } from '@/core/dates';
 
-import type { Random } from '../../bench/random';
 import type { Order } from './recordOrders';
 import { DISCONTINUED_PRODUCT, SAMPLE_PRODUCTS, type SampleProduct } from './sampleProducts';
+import type { Random } from '../../bench/random';
 
 /** Orders in each month from January to December. */
 const SEASONAL_ORDER_COUNTS = [9, 11, 15, 18, 25, 21, 16, 19, 22, 27, 36, 42];

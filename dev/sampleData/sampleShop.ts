@@ -9,12 +9,12 @@ import { createProduct, deleteProduct, type ProductInput } from '@/core/products
 import type { AppData, Photo } from '@/core/schema';
 import { updateSettings } from '@/core/settings';
 
-import { createRandom } from '../../bench/random';
 import { recordOrders } from './recordOrders';
 import { generateSampleExpenses } from './sampleExpenses';
 import { SAMPLE_MATERIALS } from './sampleMaterials';
 import { generateSampleOrders } from './sampleOrders';
 import { DISCONTINUED_PRODUCT, SAMPLE_PRODUCTS, type SampleProduct } from './sampleProducts';
+import { createRandom } from '../../bench/random';
 
 const SEED = 7;
 /** Two years and the current month. */

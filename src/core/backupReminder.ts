@@ -17,7 +17,7 @@ export function isBackupDue(data: AppData, todayKey: string): boolean {
     materials[0]?.createdAt,
     products[0]?.createdAt,
     sales[0]?.soldAt,
-    expenses[0]?.paidAt,
+    ...expenses.map((expense) => expense.paidAt),
   ];
   const hasRecentBackup = settings.lastBackupAt !== undefined && !isExpired(settings.lastBackupAt);
   return firstRecordDates.some(isExpired) && !hasRecentBackup;

@@ -56,8 +56,8 @@ function normalizeCharacters(text: string): string {
 }
 
 function isCurrencyAffix(prefix: string, suffix: string): boolean {
-  // One letter after a number is more often a magnitude (5k, 5k$) or a unit than a currency.
-  if (/^[a-z]$|^[km]\W$/i.test(suffix)) return false;
+  // These suffixes are more often a magnitude (5k, 5k$) or a unit (2 L, 2 ft) than a currency.
+  if (/^[a-z]$|^[km]\W$/i.test(suffix) || ['ft', 'cup'].includes(suffix)) return false;
   return [prefix, suffix]
     .map(getSymbolKey)
     .every((key) => key === '' || CURRENCY_SYMBOLS.has(key) || QUALIFIED_SYMBOL.test(key));

@@ -58,7 +58,7 @@ export function calculateProfit(price: number, cost: number, feeAmount: number):
   return price - cost - feeAmount;
 }
 
-export function calculateMarginRate(profit: number, price: number): number | null {
+function calculateMarginRate(profit: number, price: number): number | null {
   return price === 0 ? null : profit / price;
 }
 

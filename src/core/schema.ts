@@ -141,7 +141,6 @@ export const settingsSchema = z.object({
 
 export type Photo = z.infer<typeof photoSchema>;
 export type Material = z.infer<typeof materialSchema>;
-export type MaterialLine = z.infer<typeof materialLineSchema>;
 export type Product = z.infer<typeof productSchema>;
 export type Sale = z.infer<typeof saleSchema>;
 export type Expense = z.infer<typeof expenseSchema>;

@@ -23,8 +23,10 @@ export function compareKeys(left: string, right: string): number {
 }
 
 function getSortKey(text: string): string {
-  return normalizeSearchText(text).replace(/\d+/g, (digits) =>
-    digits.padStart(SORT_KEY_NUMBER_LENGTH, '0'),
+  return normalizeSearchText(text).replace(
+    /(\d+)([.,]\d+|)/g,
+    (_match, integer: string, fraction: string) =>
+      integer.padStart(SORT_KEY_NUMBER_LENGTH, '0') + fraction,
   );
 }
 

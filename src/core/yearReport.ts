@@ -54,3 +54,34 @@ export function calculateYearReport(data: AppData, yearKey: string): YearReport 
     stockValue: calculateTotalStockValue(data.materials),
   };
 }
+
+export interface StatementLine {
+  name:
+    | 'revenue'
+    | 'materialsSold'
+    | 'otherCosts'
+    | 'fees'
+    | 'labor'
+    | 'salesProfit'
+    | 'laborAddedBack'
+    | 'overhead'
+    | 'profitBeforeOwnPay';
+  /** Each `total` is the previous `subtotal` or `total` plus the `item` lines between them. */
+  kind: 'subtotal' | 'item' | 'total';
+  /** Negative for a cost. */
+  amount: number;
+}
+
+export function listStatementLines(statement: ProfitStatement): StatementLine[] {
+  return [
+    { name: 'revenue', kind: 'subtotal', amount: statement.revenue },
+    { name: 'materialsSold', kind: 'item', amount: -statement.materialCost },
+    { name: 'otherCosts', kind: 'item', amount: -statement.otherCost },
+    { name: 'fees', kind: 'item', amount: -statement.feeAmount },
+    { name: 'labor', kind: 'item', amount: -statement.laborCost },
+    { name: 'salesProfit', kind: 'total', amount: statement.profit },
+    { name: 'laborAddedBack', kind: 'item', amount: statement.laborCost },
+    { name: 'overhead', kind: 'item', amount: -statement.overhead },
+    { name: 'profitBeforeOwnPay', kind: 'total', amount: statement.profitBeforeOwnPay },
+  ];
+}

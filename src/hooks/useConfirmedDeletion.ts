@@ -10,7 +10,7 @@ interface DeletionOptions {
   /** Defaults to Delete. */
   confirmLabel?: string;
   successText: string;
-  deleteRecord: () => Promise<unknown>;
+  performDeletion: () => Promise<unknown>;
   onDeleted?: () => void;
 }
 
@@ -20,7 +20,7 @@ export function useConfirmedDeletion({
   message,
   confirmLabel = commonStrings.delete,
   successText,
-  deleteRecord,
+  performDeletion,
   onDeleted,
 }: DeletionOptions): () => Promise<void> {
   const dialogs = useDialogs();
@@ -34,7 +34,7 @@ export function useConfirmedDeletion({
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await deleteRecord();
+    await performDeletion();
     onDeleted?.();
     showToast({ tone: 'success', text: successText });
   });

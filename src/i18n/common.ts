@@ -14,6 +14,7 @@ export const commonStrings = {
   allTime: 'All time',
   seeAll: 'See all',
   seeAllOf: (sectionTitle: string): string => `See all: ${sectionTitle}`,
+  perUnit: (unitLabel: string): string => (unitLabel === '' ? 'each' : `per ${unitLabel}`),
   remove: (name: string): string => `Remove ${name}`,
   increase: (label: string): string => `Increase ${label}`,
   decrease: (label: string): string => `Decrease ${label}`,
@@ -22,7 +23,7 @@ export const commonStrings = {
   clearSearch: 'Clear search',
   showAll: 'Show all',
   noResultsTitle: 'No matches',
-  noResultsMessage: 'Check the spelling, or try a shorter word.',
+  noResultsMessage: 'Nothing fits this search or filter.',
 
   discardTitle: 'Discard your changes?',
   discardMessage: 'What you entered here has not been saved.',

@@ -1,3 +1,4 @@
+import { commonStrings } from './common';
 import { formatCount, formatInteger } from './countFormat';
 
 export const materialStrings = {
@@ -23,7 +24,7 @@ export const materialStrings = {
   unitSuggestion: (unitLabel: string): string => `Use unit ${unitLabel}`,
   priceHint: 'For a pack, enter its price and its size under Per.',
   unitPrice: (unitCost: string, unitLabel: string): string =>
-    `Unit price: ${unitCost} ${unitLabel === '' ? 'each' : `per ${unitLabel}`}`,
+    `Unit price: ${unitCost} ${commonStrings.perUnit(unitLabel)}`,
   stock: 'In stock',
   lowAt: 'Low at',
   defaultLevel: (threshold: string): string => `${threshold} (default)`,

@@ -11,8 +11,6 @@ export const productStrings = {
   clearFilter: (label: string): string => `Clear filter ${label}`,
   costOf: (cost: string): string => `Cost ${cost}`,
   priceOf: (price: string): string => `Price ${price}`,
-  profitOf: (profit: string): string => `${profit} profit`,
-  lossOf: (loss: string): string => `${loss} loss`,
   marginOf: (margin: string): string => `${margin} margin`,
   noPrice: 'No price yet',
   stockLevel: (count: number): string =>

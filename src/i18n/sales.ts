@@ -43,7 +43,6 @@ export const saleStrings = {
 
   deletedProduct: 'Deleted product',
   count: (saleCount: number): string => formatCount(saleCount, 'sale'),
-  profitOf: (profit: string): string => `Profit ${profit}`,
   emptyTitle: 'No sales yet',
   emptyMessage: 'Each sale that you record appears here with its profit.',
   recordFirst: 'Record a sale',

@@ -1,3 +1,4 @@
+import { commonStrings } from './common';
 import { formatCount } from './countFormat';
 
 export const shoppingStrings = {
@@ -17,7 +18,7 @@ export const shoppingStrings = {
   paidHint: 'What you paid sets the new price and is kept as an expense.',
   stockBecomes: (stock: string): string => `Stock becomes ${stock}.`,
   priceBecomes: (unitCost: string, unitLabel: string): string =>
-    `Price becomes ${unitCost} ${unitLabel === '' ? 'each' : `per ${unitLabel}`}.`,
+    `Price becomes ${unitCost} ${commonStrings.perUnit(unitLabel)}.`,
   restocked: (quantity: string, materialName: string): string =>
     `Added ${quantity} of ${materialName}`,
 };

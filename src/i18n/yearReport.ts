@@ -1,8 +1,30 @@
-import { yearReportPdfText } from './pdf';
-
+/** For both the screen and the PDF. */
 export const yearReportStrings = {
-  ...yearReportPdfText,
-  exportPdf: 'Export PDF',
+  title: (year: string): string => `Year report ${year}`,
+  statementTitle: 'Profit for the year',
+  revenue: 'Revenue',
+  materialsSold: 'Materials in the pieces sold',
+  otherCosts: 'Other costs',
+  fees: 'Platform fees',
+  labor: 'Your own labor',
+  salesProfit: 'Sales profit',
+  laborAddedBack: 'Your own labor, added back',
+  overhead: 'Overhead',
+  profitBeforeOwnPay: 'Profit before paying yourself',
+  disclaimer: 'These are your records, not tax advice.',
+  materials: 'Materials',
+  materialPurchases: (year: string): string => `Materials and packaging bought in ${year}`,
+  stockValue: 'Value of materials in stock on the day this report was prepared',
   stockValueToday: 'Value in stock today',
+  materialsNote:
+    'Neither is subtracted above. Materials and packaging count as a cost once, when a piece is sold.',
+  monthlyProfitTitle: 'Profit by month',
+  monthlyCostsTitle: 'Cost of the pieces sold, by month',
   monthlySalesProfitTitle: 'Sales profit by month',
+  month: 'Month',
+  saleCount: 'Pieces sold',
+  expenseTitles: { overhead: 'Overhead expenses', materials: 'Materials and packaging bought' },
+  expense: 'Expense',
+  datePaid: 'Paid on',
+  exportPdf: 'Export PDF',
 };

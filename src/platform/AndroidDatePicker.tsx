@@ -1,6 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 
 import { getDateKey, parseDateKey } from '@/core/dates';
 
@@ -13,7 +12,6 @@ export function AndroidDatePicker({
   renderField,
 }: DatePickerProps): ReactNode {
   function openPicker(): void {
-    Keyboard.dismiss();
     DateTimePickerAndroid.open({
       mode: 'date',
       value: parseDateKey(value),

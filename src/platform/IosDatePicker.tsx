@@ -1,7 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { endOfDay } from 'date-fns/endOfDay';
 import { useState, type ReactElement } from 'react';
-import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 
 import { getDateKey, parseDateKey } from '@/core/dates';
 import { datePickerStrings } from '@/i18n/datePicker';
@@ -28,7 +28,6 @@ export function IosDatePicker({
   const [isOpen, setIsOpen] = useState(false);
 
   function openPicker(): void {
-    Keyboard.dismiss();
     setIsOpen(true);
   }
 

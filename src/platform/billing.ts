@@ -1,5 +1,5 @@
-import type { StoreBillingModule, StorePurchase } from '../../modules/store-billing';
 import type { Billing, BillingPriceResult, BillingResult } from './types';
+import type { StoreBillingModule, StorePurchase } from '../../modules/store-billing';
 
 /** The non-consumable product in App Store Connect and the one-time product in Play Console. */
 export const UNLOCK_PRODUCT_ID = 'madeworth_unlock';

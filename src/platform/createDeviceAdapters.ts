@@ -6,8 +6,6 @@ import { Platform } from 'react-native';
 
 import { PHOTO_DIRECTORY } from '@/services/photoStorage';
 
-import { backupExclusionModule } from '../../modules/backup-exclusion';
-import { storeBillingModule } from '../../modules/store-billing';
 import { AndroidDatePicker } from './AndroidDatePicker';
 import { createBilling } from './billing';
 import { documentPicker } from './documentPicker';
@@ -22,6 +20,8 @@ import { sharing } from './sharing';
 import { createStorage } from './storage';
 import { deleteStaleTemporaryFiles } from './temporaryFiles';
 import type { PlatformAdapters } from './types';
+import { backupExclusionModule } from '../../modules/backup-exclusion';
+import { storeBillingModule } from '../../modules/store-billing';
 
 /** Names the database file. An installed app would not find its records under another name. */
 const DATABASE_NAME = 'madeworth';

@@ -10,6 +10,6 @@ const EFFECT_PLAYERS: Record<HapticEffect, () => Promise<void>> = {
 };
 
 /** Ignores a failure: feedback must not fail the action that it accompanies. */
-export function playHaptic(effect: HapticEffect): void {
-  EFFECT_PLAYERS[effect]().catch(() => undefined);
+export function playHaptic(effect: HapticEffect): Promise<void> {
+  return EFFECT_PLAYERS[effect]().catch(() => undefined);
 }

@@ -8,7 +8,7 @@ const PHOTO_DIMENSION = 1024;
 const STANDARD_JPEG_QUALITY = 0.6;
 const REDUCED_JPEG_QUALITY = 0.35;
 /** Above this size a photo is encoded again at `REDUCED_JPEG_QUALITY`. */
-const TARGET_BYTE_COUNT = 130_000;
+const REENCODE_THRESHOLD_BYTES = 130_000;
 
 export function getPhotoPath(fileId: string): string {
   return `${PHOTO_DIRECTORY}/${fileId}.jpg`;
@@ -16,7 +16,7 @@ export function getPhotoPath(fileId: string): string {
 
 async function encodePhoto(imageResizer: ImageResizer, uri: string): Promise<JpegImage> {
   const image = await imageResizer.resizeToJpeg(uri, PHOTO_DIMENSION, STANDARD_JPEG_QUALITY);
-  if (image.bytes.length <= TARGET_BYTE_COUNT) return image;
+  if (image.bytes.length <= REENCODE_THRESHOLD_BYTES) return image;
   return imageResizer.resizeToJpeg(uri, PHOTO_DIMENSION, REDUCED_JPEG_QUALITY);
 }
 

@@ -82,11 +82,12 @@ export function createAppStore(adapters: PlatformAdapters): AppStore {
       replaceData: (replacement) =>
         enqueueTask(async () => {
           const { loadStatus, data } = getState();
-          const commit = await writeData(replaceAppData(data, replacement));
-          // After a failed load `data` does not list the photo files of the replaced records.
-          if (loadStatus === 'failed') {
-            await deleteOrphanedPhotoFiles(adapters.documentFiles, replacement.photos);
-          }
+          if (loadStatus !== 'failed') return writeData(replaceAppData(data, replacement));
+
+          // After a failed load `data` has neither the purchase state nor the old photo files.
+          const settings = (await persistence.salvageSettings()) ?? data.settings;
+          const commit = await writeData(replaceAppData({ ...data, settings }, replacement));
+          await deleteOrphanedPhotoFiles(adapters.documentFiles, replacement.photos);
           return commit;
         }),
     };

@@ -8,9 +8,9 @@ import type { AppData, Material, Photo, Product, Sale } from '@/core/schema';
 import { buildSearchIndex, type SearchIndex } from '@/core/search';
 import { deduplicateLabels, sortByName, sortByText } from '@/core/text';
 
-export const selectMaterials = (data: AppData): readonly Material[] => data.materials;
-export const selectProducts = (data: AppData): readonly Product[] => data.products;
-export const selectSales = (data: AppData): readonly Sale[] => data.sales;
+const selectMaterials = (data: AppData): readonly Material[] => data.materials;
+const selectProducts = (data: AppData): readonly Product[] => data.products;
+const selectSales = (data: AppData): readonly Sale[] => data.sales;
 const selectPhotos = (data: AppData): readonly Photo[] => data.photos;
 
 export const selectMaterialsById = createSelector([selectMaterials], indexById<Material>);

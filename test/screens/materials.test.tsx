@@ -99,17 +99,19 @@ describe('new material form', () => {
     expect(getFieldError('In stock')).toBe('Type 1250 or 1,250, whichever you mean');
   });
 
-  it('suggests the units and tags already used', async () => {
+  it.each([
+    ['Use unit skein', { unitLabel: 'skein' }],
+    ['Add tag wool', { tags: ['wool'] }],
+  ])('offers "%s" from another material', async (suggestion, expectedFields) => {
     const data = buildHoopsShop({ material: { unitLabel: 'skein', tags: ['wool'] } });
     const { adapters } = await renderApp({ data, initialUrl: '/material/new' });
 
     await fillFields({ Name: 'Merino', Price: '6' });
-    await pressButton('Use unit skein');
-    await pressButton('Add tag wool');
+    await pressButton(suggestion);
     await pressButton('Save');
 
     const { materials } = await loadStoredData(adapters);
-    expect(materials[1]).toMatchObject({ name: 'Merino', unitLabel: 'skein', tags: ['wool'] });
+    expect(materials[1]).toMatchObject(expectedFields);
   });
 });
 
@@ -128,11 +130,18 @@ describe('edit material form', () => {
     expect(await loadStoredData(adapters)).toMatchObject({ materials: [material] });
   });
 
-  it('adds a tag at each comma and removes a pressed tag', async () => {
-    await renderWireForm({ material: { tags: ['metal'] } });
+  it('removes a pressed tag', async () => {
+    await renderWireForm({ material: { tags: ['metal', 'silver'] } });
+
+    await pressButton('Remove tag metal');
+
+    expect(listLabels(/^Remove tag/)).toEqual(['Remove tag silver']);
+  });
+
+  it('adds a tag at each comma', async () => {
+    await renderWireForm();
 
     await fillFields({ Tags: 'silver, findings,' });
-    await pressButton('Remove tag metal');
 
     expect(listLabels(/^Remove tag/)).toEqual(['Remove tag silver', 'Remove tag findings']);
   });

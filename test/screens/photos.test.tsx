@@ -37,14 +37,21 @@ describe('material photos', () => {
     expect(listPhotoContents(adapters)).toEqual([expectedContent]);
   });
 
-  it('asks the library for the free slots only, and hides both sources at 5 photos', async () => {
+  it('asks the library for the free slots only', async () => {
+    const { adapters } = await renderWireForm({ data: buildPhotoShop() });
+
+    await pressButton('Library');
+
+    expect(adapters.imagePicker.pickFromLibrary).toHaveBeenCalledWith(4);
+  });
+
+  it('hides both sources at 5 photos', async () => {
     const { adapters } = await renderWireForm({ data: buildPhotoShop() });
     const uris = [1, 2, 3, 4, 5].map((number) => `file:///${number}.png`);
     adapters.imagePicker.pickFromLibrary.mockResolvedValueOnce({ status: 'picked', uris });
 
     await pressButton('Library');
 
-    expect(adapters.imagePicker.pickFromLibrary).toHaveBeenCalledWith(4);
     expect(listLabels(/^View photo/)).toHaveLength(5);
     expect(listLabels(/Camera|Library/)).toEqual([]);
   });

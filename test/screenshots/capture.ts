@@ -1,8 +1,8 @@
 import path from 'node:path';
 
+import { SCENES_BY_SHOP } from './scenes';
 import { test } from '../e2e/support/fixtures';
 import { fillFields, pickFiles, pressControls } from '../e2e/support/interactions';
-import { SCENES_BY_SHOP } from './scenes';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 /** A fixed date makes the sample shop, and so the pictures, the same on every run. */

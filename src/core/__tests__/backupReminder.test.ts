@@ -1,10 +1,16 @@
-import { buildAppData, buildSale } from '@test/builders';
+import { buildAppData, buildExpense, buildSale } from '@test/builders';
 
 import { isBackupDue } from '../backupReminder';
 
 describe('isBackupDue on 2026-01-31', () => {
   it('is false without records', () => {
     expect(isBackupDue(buildAppData(), '2026-01-31')).toBe(false);
+  });
+
+  it('is true for an old expense that was entered after a recent one', () => {
+    const expenses = ['2026-01-30', '2025-12-01'].map((paidAt) => buildExpense({ paidAt }));
+
+    expect(isBackupDue(buildAppData({ expenses }), '2026-01-31')).toBe(true);
   });
 
   it.each([

@@ -17,6 +17,21 @@ describe('proposeCorrectedFee', () => {
     expect(proposeCorrectedFee(FEE_RULES, sale, 4000, 'etsy ')).toBe(900);
   });
 
+  it.each([
+    ['added postage', 925, 830],
+    ['a third of the fixed amount', 395, 300],
+  ])('keeps %s when 40.00 is corrected to 30.00', (_description, feeAmount, expectedFee) => {
+    const sale = buildSale({ platform: 'Etsy', price: 4000, feeAmount });
+
+    expect(proposeCorrectedFee(FEE_RULES, sale, 3000, 'Etsy')).toBe(expectedFee);
+  });
+
+  it('applies the whole rule to a sale that was recorded before it', () => {
+    const sale = buildSale({ platform: 'Etsy', price: 40_000, feeAmount: 0 });
+
+    expect(proposeCorrectedFee(FEE_RULES, sale, 4000, 'Etsy')).toBe(425);
+  });
+
   it('proposes 0 when the sale moves to a platform without a rule', () => {
     const sale = buildSale({ platform: 'Etsy', price: 4000, feeAmount: 425 });
 

@@ -75,6 +75,7 @@ describe.each(['.', ','])('parseNumberText with the decimal separator "%s"', (se
     '12,34.50',
     '1,234,5',
     '5k',
+    '2 ft',
     '5k$',
     '1 1/2',
     '1½',

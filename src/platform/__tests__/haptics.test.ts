@@ -14,12 +14,8 @@ it.each(['success', 'warning', 'error'])('plays the %s notification', (effect) =
   expect(notificationAsync).toHaveBeenLastCalledWith(effect);
 });
 
-it('handles a rejection of the native call', () => {
-  const rejection = Promise.reject(new Error('no vibrator'));
-  const catchSpy = jest.spyOn(rejection, 'catch');
-  selectionAsync.mockReturnValue(rejection);
+it('ignores a rejection of the native call', async () => {
+  selectionAsync.mockRejectedValue(new Error('no vibrator'));
 
-  playHaptic('selection');
-
-  expect(catchSpy).toHaveBeenCalled();
+  await expect(playHaptic('selection')).resolves.toBeUndefined();
 });

@@ -15,8 +15,7 @@ import {
   settingsSchema,
   type AppData,
 } from '@/core/schema';
-
-import type { ProgressTracker } from '../exports/progress';
+import type { ProgressTracker } from '@/services/progress';
 
 export const BACKUP_JSON_PATH = 'data.json';
 

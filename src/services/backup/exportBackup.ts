@@ -1,14 +1,14 @@
 import { AppError } from '@/core/errors';
 import type { AppData, Photo } from '@/core/schema';
 import type { ExportedFile, FileStorage, PlatformAdapters } from '@/platform/types';
-
-import { exportContent } from '../exports/exportFile';
+import { exportContent } from '@/services/exports/exportFile';
+import { getPhotoPath, PHOTO_DIRECTORY } from '@/services/photoStorage';
 import {
   createProgressTracker,
   type ProgressListener,
   type ProgressTracker,
-} from '../exports/progress';
-import { getPhotoPath, PHOTO_DIRECTORY } from '../photoStorage';
+} from '@/services/progress';
+
 import { BACKUP_JSON_PATH, serializeBackupJson } from './backupJson';
 import { assertWithinLimit } from './backupLimits';
 import { estimateArchiveBytes, writeZipArchive, type ZipInput } from './zipWriter';

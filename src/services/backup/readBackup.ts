@@ -1,13 +1,13 @@
 import { AppError } from '@/core/errors';
 import type { AppData, Photo } from '@/core/schema';
 import type { PickedDocument } from '@/platform/types';
-
+import { getPhotoPath } from '@/services/photoStorage';
 import {
   createProgressTracker,
   type ProgressListener,
   type ProgressTracker,
-} from '../exports/progress';
-import { getPhotoPath } from '../photoStorage';
+} from '@/services/progress';
+
 import {
   BACKUP_JSON_PATH,
   countBackupRecords,

@@ -1,10 +1,10 @@
 import { AppError } from '@/core/errors';
 import type { AppData } from '@/core/schema';
 import type { FileStorage, PlatformAdapters } from '@/platform/types';
+import { assertAvailableBytes } from '@/services/exports/exportFile';
+import { deletePhotoFiles, getPhotoPath } from '@/services/photoStorage';
+import { createProgressTracker, type ProgressListener } from '@/services/progress';
 
-import { assertAvailableBytes } from '../exports/exportFile';
-import { createProgressTracker, type ProgressListener } from '../exports/progress';
-import { deletePhotoFiles, getPhotoPath } from '../photoStorage';
 import type { ArchivedPhoto, VerifiedBackup } from './readBackup';
 import { readZipEntry } from './zipReader';
 

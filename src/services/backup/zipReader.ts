@@ -1,8 +1,8 @@
 import JSZip from 'jszip';
 
 import { AppError } from '@/core/errors';
+import type { ProgressTracker } from '@/services/progress';
 
-import type { ProgressTracker } from '../exports/progress';
 import { updateCrc32 } from './crc32';
 import { readZipDirectory, type DeclaredEntry } from './zipDirectory';
 import { consumeZipStream } from './zipStream';

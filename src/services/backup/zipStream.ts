@@ -1,6 +1,6 @@
 import type JSZip from 'jszip';
 
-import type { ProgressTracker } from '../exports/progress';
+import type { ProgressTracker } from '@/services/progress';
 
 declare module 'jszip' {
   interface JSZipObject {

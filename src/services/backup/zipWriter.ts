@@ -1,8 +1,8 @@
 import JSZip from 'jszip';
 
 import type { FileWriter } from '@/platform/types';
+import type { ProgressTracker } from '@/services/progress';
 
-import type { ProgressTracker } from '../exports/progress';
 import { consumeZipStream } from './zipStream';
 
 /** Upper bound on an entry's two headers with their paths, plus the archive's end record. */

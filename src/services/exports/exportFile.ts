@@ -1,8 +1,7 @@
 import { getDateKey } from '@/core/dates';
 import { AppError } from '@/core/errors';
 import type { ExportedFile, FileStorage, FileWriter, PlatformAdapters } from '@/platform/types';
-
-import { yieldToEventLoop } from './progress';
+import { yieldToEventLoop } from '@/services/progress';
 
 const EXPORT_DIRECTORY = 'exports';
 

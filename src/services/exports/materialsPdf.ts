@@ -2,7 +2,7 @@ import { calculateStockValue, calculateTotalStockValue } from '@/core/materials'
 import type { AppData, Material } from '@/core/schema';
 import { sortByName } from '@/core/text';
 import type { NumberFormatter } from '@/i18n/numberFormat';
-import { materialsPdfText as text, pdfText } from '@/i18n/pdf';
+import { materialsPdfStrings as strings, pdfStrings } from '@/i18n/pdf';
 import type { ExportedFile, PlatformAdapters } from '@/platform/types';
 
 import { html } from './html';
@@ -10,10 +10,10 @@ import { exportPdf, renderNote, type PdfContent } from './pdfDocument';
 import { renderTable, type TableColumn, type TableRow } from './pdfTable';
 
 const COLUMNS: TableColumn[] = [
-  { heading: text.material, kind: 'text' },
-  { heading: text.price, kind: 'quantity' },
-  { heading: text.stock, kind: 'quantity' },
-  { heading: text.stockValue, kind: 'number' },
+  { heading: strings.material, kind: 'text' },
+  { heading: strings.price, kind: 'quantity' },
+  { heading: strings.stock, kind: 'quantity' },
+  { heading: strings.stockValue, kind: 'number' },
 ];
 
 function buildMaterialRow(material: Material, formatter: NumberFormatter): TableRow {
@@ -30,14 +30,14 @@ function buildMaterialRow(material: Material, formatter: NumberFormatter): Table
 function buildContent({ materials }: AppData, formatter: NumberFormatter): PdfContent {
   const totalValue = formatter.formatMoney(calculateTotalStockValue(materials));
   const rows = sortByName(materials).map((material) => buildMaterialRow(material, formatter));
-  const totalRow: TableRow = { kind: 'total', cells: [pdfText.total, '', '', totalValue] };
+  const totalRow: TableRow = { kind: 'total', cells: [pdfStrings.total, '', '', totalValue] };
   return {
-    title: text.title,
+    title: strings.title,
     figures: [
-      { label: text.materialCount, value: formatter.formatNumber(materials.length) },
-      { label: text.stockValue, value: totalValue },
+      { label: strings.materialCount, value: formatter.formatNumber(materials.length) },
+      { label: strings.stockValue, value: totalValue },
     ],
-    body: [renderTable(COLUMNS, [...rows, totalRow]), renderNote(text.valuationNote)],
+    body: [renderTable(COLUMNS, [...rows, totalRow]), renderNote(strings.valuationNote)],
   };
 }
 

@@ -1,9 +1,10 @@
 import { findCurrency } from '@/core/currencies';
 import { getDateKey } from '@/core/dates';
 import type { Settings } from '@/core/schema';
+import { commonStrings } from '@/i18n/common';
 import { formatFullDate } from '@/i18n/dateFormat';
 import { createNumberFormatter, type NumberFormatter } from '@/i18n/numberFormat';
-import { pdfText } from '@/i18n/pdf';
+import { pdfStrings } from '@/i18n/pdf';
 import type { ExportedFile, PaperSize, PlatformAdapters } from '@/platform/types';
 
 import { exportBytes } from './exportFile';
@@ -34,7 +35,7 @@ function renderDocument(
   currencyCode: string,
   dateKey: string,
 ): Html {
-  const subtitle = pdfText.subtitle(
+  const subtitle = pdfStrings.subtitle(
     formatFullDate(dateKey),
     currencyCode,
     findCurrency(currencyCode)?.name,
@@ -55,7 +56,7 @@ function renderDocument(
       </head>
       <body>
         <header>
-          <p class="brand">${pdfText.appName}</p>
+          <p class="brand">${commonStrings.appName}</p>
           <h1>${title}</h1>
           <p>${subtitle}</p>
         </header>

@@ -4,7 +4,7 @@ import { indexById, requireRecord } from '@/core/records';
 import type { AppData, Material, Product } from '@/core/schema';
 import { sortByName } from '@/core/text';
 import type { NumberFormatter } from '@/i18n/numberFormat';
-import { pdfText, productCostsPdfText as text } from '@/i18n/pdf';
+import { pdfStrings, productCostsPdfStrings as strings } from '@/i18n/pdf';
 import type { ExportedFile, PlatformAdapters } from '@/platform/types';
 
 import { html, type Html } from './html';
@@ -17,18 +17,18 @@ interface CostedProduct extends Product, ProductPricing {
 }
 
 const OVERVIEW_COLUMNS: TableColumn[] = [
-  { heading: text.product, kind: 'text' },
-  { heading: text.cost, kind: 'number' },
-  { heading: text.price, kind: 'number' },
-  { heading: text.profit, kind: 'number' },
-  { heading: text.margin, kind: 'number' },
+  { heading: strings.product, kind: 'text' },
+  { heading: strings.cost, kind: 'number' },
+  { heading: strings.price, kind: 'number' },
+  { heading: strings.profit, kind: 'number' },
+  { heading: strings.margin, kind: 'number' },
 ];
 
 const STOCK_COLUMNS: TableColumn[] = [
-  { heading: text.product, kind: 'text' },
-  { heading: text.stock, kind: 'number' },
-  { heading: text.cost, kind: 'number' },
-  { heading: text.stockValue, kind: 'number' },
+  { heading: strings.product, kind: 'text' },
+  { heading: strings.stock, kind: 'number' },
+  { heading: strings.cost, kind: 'number' },
+  { heading: strings.stockValue, kind: 'number' },
 ];
 
 function buildOverviewRow(product: CostedProduct, formatter: NumberFormatter): TableRow {
@@ -38,7 +38,7 @@ function buildOverviewRow(product: CostedProduct, formatter: NumberFormatter): T
       formatter.formatMoney(product.totalCost),
       formatter.formatMoney(product.sellingPrice),
       renderProfit(product.profit, formatter),
-      product.marginRate === null ? text.noMargin : formatter.formatPercent(product.marginRate),
+      product.marginRate === null ? strings.noMargin : formatter.formatPercent(product.marginRate),
     ],
   };
 }
@@ -76,17 +76,20 @@ function buildBreakdownRows(
     kind: 'item',
     cells: [label, '', '', formatMoney(amount)],
   }));
-  const duration = text.minutes(formatter.formatNumber(product.productionMinutes));
-  const hourlyRate = text.hourlyRate(formatMoney(product.hourlyRate));
+  const duration = strings.minutes(formatter.formatNumber(product.productionMinutes));
+  const hourlyRate = strings.hourlyRate(formatMoney(product.hourlyRate));
   return [
-    { kind: 'subtotal', cells: [text.materials, '', '', formatMoney(product.materialCost)] },
+    { kind: 'subtotal', cells: [strings.materials, '', '', formatMoney(product.materialCost)] },
     ...materialRows,
-    { kind: 'subtotal', cells: [text.labor, duration, hourlyRate, formatMoney(product.laborCost)] },
-    { kind: 'subtotal', cells: [text.otherCosts, '', '', formatMoney(product.otherCost)] },
+    {
+      kind: 'subtotal',
+      cells: [strings.labor, duration, hourlyRate, formatMoney(product.laborCost)],
+    },
+    { kind: 'subtotal', cells: [strings.otherCosts, '', '', formatMoney(product.otherCost)] },
     ...otherCostRows,
-    { kind: 'total', cells: [text.totalCost, '', '', formatMoney(product.totalCost)] },
-    { cells: [text.sellingPrice, '', '', formatMoney(product.sellingPrice)] },
-    { kind: 'total', cells: [text.profit, '', '', renderProfit(product.profit, formatter)] },
+    { kind: 'total', cells: [strings.totalCost, '', '', formatMoney(product.totalCost)] },
+    { cells: [strings.sellingPrice, '', '', formatMoney(product.sellingPrice)] },
+    { kind: 'total', cells: [strings.profit, '', '', renderProfit(product.profit, formatter)] },
   ];
 }
 
@@ -94,9 +97,9 @@ function buildBreakdownRows(
 function renderBreakdown(productName: string, rows: readonly TableRow[]): Html {
   const columns: TableColumn[] = [
     { heading: html`<h3>${productName}</h3>`, kind: 'text' },
-    { heading: text.quantity, kind: 'quantity' },
-    { heading: text.rate, kind: 'quantity' },
-    { heading: pdfText.amount, kind: 'number' },
+    { heading: strings.quantity, kind: 'quantity' },
+    { heading: strings.rate, kind: 'quantity' },
+    { heading: pdfStrings.amount, kind: 'number' },
   ];
   return html`<section class="breakdown">${renderTable(columns, rows)}</section>`;
 }
@@ -118,21 +121,21 @@ function buildContent(data: AppData, formatter: NumberFormatter): PdfContent {
     .filter((product) => product.finishedStock > 0)
     .map((product) => buildStockRow(product, formatter));
   return {
-    title: text.title,
+    title: strings.title,
     figures: [
-      { label: text.productCount, value: formatter.formatNumber(products.length) },
-      { label: text.finishedStock, value: totalStock },
-      { label: text.stockValue, value: totalValue },
+      { label: strings.productCount, value: formatter.formatNumber(products.length) },
+      { label: strings.finishedStock, value: totalStock },
+      { label: strings.stockValue, value: totalValue },
     ],
     body: [
       renderTable(OVERVIEW_COLUMNS, overviewRows),
-      renderNote(text.costingNote),
-      html`<h2>${text.finishedStock}</h2>`,
+      renderNote(strings.costingNote),
+      html`<h2>${strings.finishedStock}</h2>`,
       renderTable(STOCK_COLUMNS, [
         ...stockRows,
-        { kind: 'total', cells: [pdfText.total, totalStock, '', totalValue] },
+        { kind: 'total', cells: [pdfStrings.total, totalStock, '', totalValue] },
       ]),
-      html`<h2>${text.breakdownTitle}</h2>`,
+      html`<h2>${strings.breakdownTitle}</h2>`,
       products.map((product) =>
         renderBreakdown(product.name, buildBreakdownRows(product, materialsById, formatter)),
       ),

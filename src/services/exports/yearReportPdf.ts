@@ -1,10 +1,16 @@
 import { getExpensesInPeriod, sumExpenses } from '@/core/expenses';
 import type { AppData, Expense } from '@/core/schema';
 import { compareKeys } from '@/core/text';
-import { calculateYearReport, type ProfitStatement, type YearReport } from '@/core/yearReport';
+import {
+  calculateYearReport,
+  listStatementLines,
+  type ProfitStatement,
+  type YearReport,
+} from '@/core/yearReport';
 import { formatFullDate, formatMonthName } from '@/i18n/dateFormat';
 import type { NumberFormatter } from '@/i18n/numberFormat';
-import { pdfText, yearReportPdfText as text } from '@/i18n/pdf';
+import { pdfStrings } from '@/i18n/pdf';
+import { yearReportStrings as strings } from '@/i18n/yearReport';
 import type { ExportedFile, PlatformAdapters } from '@/platform/types';
 
 import { html, type Html, type HtmlContent } from './html';
@@ -17,9 +23,9 @@ const STATEMENT_COLUMNS: TableColumn[] = [
 ];
 
 const EXPENSE_COLUMNS: TableColumn[] = [
-  { heading: text.expense, kind: 'text' },
-  { heading: text.datePaid, kind: 'number' },
-  { heading: pdfText.amount, kind: 'number' },
+  { heading: strings.expense, kind: 'text' },
+  { heading: strings.datePaid, kind: 'number' },
+  { heading: pdfStrings.amount, kind: 'number' },
 ];
 
 function renderSection(title: string, ...contents: HtmlContent[]): Html {
@@ -30,30 +36,23 @@ function renderSection(title: string, ...contents: HtmlContent[]): Html {
 }
 
 function renderStatement(report: YearReport, formatter: NumberFormatter): Html {
-  const { formatMoney } = formatter;
-  const table = renderTable(STATEMENT_COLUMNS, [
-    { kind: 'subtotal', cells: [text.revenue, formatMoney(report.revenue)] },
-    { kind: 'item', cells: [text.materialsSold, formatMoney(-report.materialCost)] },
-    { kind: 'item', cells: [text.otherCosts, formatMoney(-report.otherCost)] },
-    { kind: 'item', cells: [text.fees, formatMoney(-report.feeAmount)] },
-    { kind: 'item', cells: [text.labor, formatMoney(-report.laborCost)] },
-    { kind: 'total', cells: [text.salesProfit, renderProfit(report.profit, formatter)] },
-    { kind: 'item', cells: [text.laborAddedBack, formatter.formatSignedMoney(report.laborCost)] },
-    { kind: 'item', cells: [text.expenseTitles.overhead, formatMoney(-report.overhead)] },
-    {
-      kind: 'total',
-      cells: [text.profitBeforeOwnPay, renderProfit(report.profitBeforeOwnPay, formatter)],
-    },
-  ]);
-  return renderSection(text.statementTitle, table, renderNote(text.disclaimer));
+  const rows = listStatementLines(report).map(({ name, kind, amount }) => ({
+    kind,
+    cells: [
+      strings[name],
+      kind === 'item' ? formatter.formatSignedMoney(amount) : renderProfit(amount, formatter),
+    ],
+  }));
+  const table = renderTable(STATEMENT_COLUMNS, rows);
+  return renderSection(strings.statementTitle, table, renderNote(strings.disclaimer));
 }
 
 function renderMaterialFigures(report: YearReport, { formatMoney }: NumberFormatter): Html {
   const table = renderTable(STATEMENT_COLUMNS, [
-    { cells: [text.materialPurchases(report.periodKey), formatMoney(report.materialPurchases)] },
-    { cells: [text.stockValue, formatMoney(report.stockValue)] },
+    { cells: [strings.materialPurchases(report.periodKey), formatMoney(report.materialPurchases)] },
+    { cells: [strings.stockValue, formatMoney(report.stockValue)] },
   ]);
-  return renderSection(text.materials, table, renderNote(text.materialsNote));
+  return renderSection(strings.materials, table, renderNote(strings.materialsNote));
 }
 
 /** Renders a row for each month and one for the year. `getCells` returns one cell per heading. */
@@ -67,18 +66,18 @@ function renderMonthTable(
     cells: [formatMonthName(month.periodKey), ...getCells(month)],
   }));
   return renderTable(
-    [{ heading: text.month, kind: 'text' }, ...columns],
-    [...monthRows, { kind: 'total', cells: [pdfText.total, ...getCells(report)] }],
+    [{ heading: strings.month, kind: 'text' }, ...columns],
+    [...monthRows, { kind: 'total', cells: [pdfStrings.total, ...getCells(report)] }],
   );
 }
 
 function renderMonthlyProfit(report: YearReport, formatter: NumberFormatter): Html {
   const headings = [
-    text.saleCount,
-    text.revenue,
-    text.salesProfit,
-    text.overhead,
-    text.profitBeforeOwnPay,
+    strings.saleCount,
+    strings.revenue,
+    strings.salesProfit,
+    strings.overhead,
+    strings.profitBeforeOwnPay,
   ];
   const table = renderMonthTable(report, headings, (statement) => [
     formatter.formatNumber(statement.saleCount),
@@ -87,18 +86,18 @@ function renderMonthlyProfit(report: YearReport, formatter: NumberFormatter): Ht
     formatter.formatMoney(statement.overhead),
     renderProfit(statement.profitBeforeOwnPay, formatter),
   ]);
-  return renderSection(text.monthlyProfitTitle, table);
+  return renderSection(strings.monthlyProfitTitle, table);
 }
 
 function renderMonthlyCosts(report: YearReport, { formatMoney }: NumberFormatter): Html {
-  const headings = [text.materials, text.otherCosts, text.fees, text.labor];
+  const headings = [strings.materials, strings.otherCosts, strings.fees, strings.labor];
   const table = renderMonthTable(report, headings, (statement) => [
     formatMoney(statement.materialCost),
     formatMoney(statement.otherCost),
     formatMoney(statement.feeAmount),
     formatMoney(statement.laborCost),
   ]);
-  return renderSection(text.monthlyCostsTitle, table);
+  return renderSection(strings.monthlyCostsTitle, table);
 }
 
 function renderExpenses(
@@ -115,8 +114,11 @@ function renderExpenses(
   if (rows.length === 0) return [];
   const total = formatMoney(sumExpenses(expenses, category));
   return renderSection(
-    text.expenseTitles[category],
-    renderTable(EXPENSE_COLUMNS, [...rows, { kind: 'total', cells: [pdfText.total, '', total] }]),
+    strings.expenseTitles[category],
+    renderTable(EXPENSE_COLUMNS, [
+      ...rows,
+      { kind: 'total', cells: [pdfStrings.total, '', total] },
+    ]),
   );
 }
 
@@ -124,11 +126,14 @@ function buildContent(data: AppData, yearKey: string, formatter: NumberFormatter
   const report = calculateYearReport(data, yearKey);
   const expenses = getExpensesInPeriod(data.expenses, yearKey);
   return {
-    title: text.title(yearKey),
+    title: strings.title(yearKey),
     figures: [
-      { label: text.revenue, value: formatter.formatMoney(report.revenue) },
-      { label: text.salesProfit, value: renderProfit(report.profit, formatter) },
-      { label: text.profitBeforeOwnPay, value: renderProfit(report.profitBeforeOwnPay, formatter) },
+      { label: strings.revenue, value: formatter.formatMoney(report.revenue) },
+      { label: strings.salesProfit, value: renderProfit(report.profit, formatter) },
+      {
+        label: strings.profitBeforeOwnPay,
+        value: renderProfit(report.profitBeforeOwnPay, formatter),
+      },
     ],
     body: [
       renderStatement(report, formatter),

@@ -1,5 +1,11 @@
 import { AppError } from '@/core/errors';
-import { COLLECTION_NAMES, SCHEMA_VERSION, type AppData, type CollectionName } from '@/core/schema';
+import {
+  COLLECTION_NAMES,
+  SCHEMA_VERSION,
+  type AppData,
+  type CollectionName,
+  type Settings,
+} from '@/core/schema';
 import type { KeyValueStorage } from '@/platform/types';
 
 import { areChunksEqual, MAX_CHUNK_LENGTHS, splitIntoChunks, type Chunk } from './chunks';
@@ -16,6 +22,8 @@ import {
 export interface Persistence {
   /** Returns null when nothing was ever saved. Rejects when the stored data is unreadable. */
   loadData(): Promise<AppData | null>;
+  /** Returns the stored settings alone, or null when they are unreadable too. */
+  salvageSettings(): Promise<Settings | null>;
   /** Writes the root and the changed chunks in one transaction. */
   saveData(data: AppData): Promise<void>;
 }
@@ -90,6 +98,12 @@ export function createPersistence(storage: KeyValueStorage): Persistence {
       savedSnapshot = await readSnapshot(storage);
       return savedSnapshot?.data ?? null;
     },
+
+    salvageSettings: () =>
+      storage
+        .getMany([ROOT_KEY])
+        .then((values) => parseRoot(values[ROOT_KEY]).settings)
+        .catch(() => null),
 
     async saveData(data) {
       const nextSnapshot = buildSnapshot(data, savedSnapshot);

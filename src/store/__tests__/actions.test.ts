@@ -1,5 +1,5 @@
-import { exportMaterialsPdf } from '@/services/exports/materialsPdf';
 import { createNumberFormatter } from '@/i18n/numberFormat';
+import { exportMaterialsPdf } from '@/services/exports/materialsPdf';
 import {
   buildAppData,
   buildHoopsShop,
@@ -155,6 +155,18 @@ describe('deleteAllData', () => {
     await actions.deleteAllData();
 
     expect(adapters.cacheFiles.files.size).toBe(0);
+  });
+
+  it('keeps the unlock when only a chunk failed to load', async () => {
+    const { adapters } = await createTestStore({
+      data: buildHoopsShop({ settings: { proUnlocked: true } }),
+    });
+    adapters.storage.values.delete('materials/0');
+    const { actions } = await createTestStore({ adapters });
+
+    await actions.deleteAllData();
+
+    expect(await loadStoredData(adapters)).toMatchObject({ settings: { proUnlocked: true } });
   });
 
   it('keeps only the unlock', async () => {

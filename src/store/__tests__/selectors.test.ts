@@ -1,3 +1,4 @@
+import { searchRecords } from '@/core/search';
 import {
   buildAppData,
   buildFeeRule,
@@ -7,7 +8,6 @@ import {
   buildSale,
   buildSaleInput,
 } from '@test/builders';
-import { searchRecords } from '@/core/search';
 import { createTestStore } from '@test/createTestStore';
 
 import {

@@ -25,7 +25,7 @@ interface VirtualListProps<T> extends Pick<FlashListProps<T>, 'onEndReached'> {
   renderRow: (item: T) => ReactElement;
   /** Splits the rows into one card per run of equal keys, each under its own header. */
   grouping?: { getGroupKey: (item: T) => string; renderHeader: (groupKey: string) => ReactElement };
-  header?: ReactNode;
+
   emptyState?: ReactNode;
   bottomInset?: number;
   ref?: Ref<FlashListRef<T>>;
@@ -37,7 +37,6 @@ export function VirtualList<T>({
   getKey,
   renderRow,
   grouping,
-  header,
   emptyState,
   bottomInset = 0,
   ...listProps
@@ -79,7 +78,7 @@ export function VirtualList<T>({
         drawDistance={2 * layout.listItemHeight}
         keyExtractor={getKey}
         renderItem={renderItem}
-        ListHeaderComponent={<View style={layoutStyles.contentColumn}>{header}</View>}
+
         ListEmptyComponent={<View style={layoutStyles.contentColumn}>{emptyState}</View>}
         contentContainerStyle={{ paddingBottom: spacing.xl + bottomInset }}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}

@@ -4,11 +4,11 @@ import { BarChart } from 'react-native-gifted-charts';
 
 import type { PeriodTotals } from '@/core/reports';
 import { formatMonthAndYear, formatMonthName } from '@/i18n/dateFormat';
+import { formatProfitOrLoss } from '@/i18n/profitFormat';
 import { useFormatter } from '@/providers/FormatterProvider';
 import { SecondaryText } from '@/ui/components/SecondaryText';
 import { ThemedText } from '@/ui/components/ThemedText';
 import { Touchable } from '@/ui/components/Touchable';
-import { formatProfitOrLoss } from '@/ui/products/pricingLabels';
 import { createThemedStyles, layoutStyles, useTheme } from '@/ui/theme';
 import { spacing, type Palette } from '@/ui/tokens';
 import { typography } from '@/ui/typography';

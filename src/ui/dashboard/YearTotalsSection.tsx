@@ -4,6 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { calculatePeriodTotals, listReportYearKeys } from '@/core/reports';
 import type { AppData } from '@/core/schema';
 import { dashboardStrings } from '@/i18n/dashboard';
+import { formatProfitOrLoss } from '@/i18n/profitFormat';
 import { saleStrings } from '@/i18n/sales';
 import { useFormatter } from '@/providers/FormatterProvider';
 import { ListCard } from '@/ui/components/Card';
@@ -11,7 +12,6 @@ import { ListItem } from '@/ui/components/ListItem';
 import { DisclosureIcon } from '@/ui/components/MenuItem';
 import { Section } from '@/ui/components/Section';
 import { ThemedText } from '@/ui/components/ThemedText';
-import { formatProfitOrLoss } from '@/ui/products/pricingLabels';
 import { getProfitColor } from '@/ui/theme';
 
 interface YearTotalsSectionProps {

@@ -31,7 +31,7 @@ export function EditExpenseScreen({ record: expense }: RecordScreenProps<Expense
     title: commonStrings.deleteTitle(label),
     message: expenseStrings.deleteMessage,
     successText: expenseStrings.deleted,
-    deleteRecord: () => actions.deleteExpense(expense.id),
+    performDeletion: () => actions.deleteExpense(expense.id),
     onDeleted: closeForm,
   });
 

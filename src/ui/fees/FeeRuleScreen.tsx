@@ -36,7 +36,7 @@ export function FeeRuleScreen({ ruleIndex }: { ruleIndex?: number }): ReactEleme
     title: feeStrings.deleteTitle(editedPlatform),
     message: feeStrings.deleteMessage,
     successText: feeStrings.deleted,
-    deleteRecord: () => actions.deleteFeeRule(editedPlatform),
+    performDeletion: () => actions.deleteFeeRule(editedPlatform),
     onDeleted: closeForm,
   });
 

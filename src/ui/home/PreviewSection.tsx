@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { ListCard } from '@/ui/components/Card';
 import { FadeInView } from '@/ui/components/FadeInView';
 import { Section } from '@/ui/components/Section';
-import { SeeAllLink } from '@/ui/components/SeeAllLink';
+import { SeeAllLink } from '@/ui/shell/SeeAllLink';
 
 export const PREVIEW_ROW_COUNT = 5;
 

@@ -11,7 +11,7 @@ import { ThemedIcon } from '@/ui/components/ThemedIcon';
 import { createThemedStyles } from '@/ui/theme';
 import { radii, spacing } from '@/ui/tokens';
 
-/** In a lower window the drawing would push the main action off the screen. */
+/** In a shorter window the drawing would push the main action off the screen. */
 const MIN_WINDOW_HEIGHT = 720;
 
 export function WelcomeIllustration(): ReactElement | null {

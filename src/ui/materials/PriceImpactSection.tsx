@@ -11,7 +11,7 @@ import { ListCard } from '@/ui/components/Card';
 import { ListItem } from '@/ui/components/ListItem';
 import { SecondaryText } from '@/ui/components/SecondaryText';
 import { Section } from '@/ui/components/Section';
-import { getMarginBadge } from '@/ui/products/pricingLabels';
+import { getMarginBadge } from '@/ui/products/marginBadge';
 
 import { parsePriceFields, type MaterialFormApi } from './materialFormSchema';
 

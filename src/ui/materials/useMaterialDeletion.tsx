@@ -24,7 +24,7 @@ export function useMaterialDeletion(
     title: commonStrings.deleteTitle(material.name),
     message: materialStrings.deleteMessage,
     successText: materialStrings.deleted,
-    deleteRecord: () => actions.deleteMaterial(material.id),
+    performDeletion: () => actions.deleteMaterial(material.id),
     onDeleted,
   });
 

@@ -67,10 +67,10 @@ export function usePhotoPicker(
   const addPendingPhotos = useAsyncHandler(async () =>
     addPhotos(await adapters.imagePicker.takePendingUris()),
   );
-  const onMount = useEffectEvent(() => freeSlotCount > 0 && addPendingPhotos());
+  const recoverPendingPhotos = useEffectEvent(() => freeSlotCount > 0 && addPendingPhotos());
 
   useEffect(() => {
-    void onMount();
+    void recoverPendingPhotos();
     const writtenPaths = writtenPathsRef.current;
     return () => {
       const savedPhotos = store.getState().data.photos;

@@ -17,7 +17,7 @@ import { ValueRow, type ValueRowProps } from '@/ui/components/ValueRow';
 import { getProfitColor } from '@/ui/theme';
 import { spacing } from '@/ui/tokens';
 
-import { getMarginBadge } from './pricingLabels';
+import { getMarginBadge } from './marginBadge';
 
 type CostLine = Pick<ValueRowProps, 'label' | 'value'>;
 

@@ -37,7 +37,7 @@ export function ProductDetailScreen({
     title: commonStrings.deleteTitle(product.name),
     message: productStrings.deleteMessage(sales.length),
     successText: productStrings.deleted,
-    deleteRecord: () => actions.deleteProduct(product.id),
+    performDeletion: () => actions.deleteProduct(product.id),
     onDeleted: useCloseScreen(),
   });
 

@@ -4,6 +4,7 @@ import { memo, type ReactElement } from 'react';
 import type { ProductPricing } from '@/core/pricing';
 import type { Product } from '@/core/schema';
 import { productStrings } from '@/i18n/products';
+import { formatProfitOrLoss } from '@/i18n/profitFormat';
 import { useFormatter } from '@/providers/FormatterProvider';
 import { ListItem } from '@/ui/components/ListItem';
 import { PriceTag } from '@/ui/components/PriceTag';
@@ -11,8 +12,6 @@ import { SecondaryText } from '@/ui/components/SecondaryText';
 import { ThemedText } from '@/ui/components/ThemedText';
 import { RecordThumbnail } from '@/ui/photos/RecordThumbnail';
 import { getProfitColor } from '@/ui/theme';
-
-import { formatProfitOrLoss } from './pricingLabels';
 
 interface ProductRowProps {
   product: Product;

@@ -10,9 +10,9 @@ import { useTodayKey } from '@/providers/TodayProvider';
 import { ListCard } from '@/ui/components/Card';
 import { Notice } from '@/ui/components/Notice';
 import { Section } from '@/ui/components/Section';
-import { SeeAllLink } from '@/ui/components/SeeAllLink';
 import { StatRow } from '@/ui/components/StatRow';
 import { SaleRow } from '@/ui/sales/SaleRow';
+import { SeeAllLink } from '@/ui/shell/SeeAllLink';
 import { getProfitColor } from '@/ui/theme';
 
 const MAX_SALE_ROWS = 5;

@@ -13,7 +13,7 @@ import { readDraftAmount, readDraftQuantity } from '@/ui/forms/draftValues';
 import { FormMoneyField, FormNumberField } from '@/ui/forms/FormFields';
 import { layoutStyles } from '@/ui/theme';
 
-import type { RestockFormApi } from './restockForm';
+import type { RestockFormApi } from './useRestockFormOptions';
 
 const MIN_PAID_FIELD_WIDTH = 108;
 

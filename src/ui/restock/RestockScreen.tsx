@@ -11,7 +11,7 @@ import type { RecordScreenProps } from '@/ui/shell/RecordGate';
 import { SheetScreen } from '@/ui/shell/SheetScreen';
 
 import { RestockFields } from './RestockFields';
-import { EMPTY_RESTOCK_FORM_VALUES, useRestockFormOptions } from './restockForm';
+import { EMPTY_RESTOCK_FORM_VALUES, useRestockFormOptions } from './useRestockFormOptions';
 
 export function RestockScreen({ record: material }: RecordScreenProps<Material>): ReactElement {
   const formatter = useFormatter();

@@ -38,7 +38,7 @@ export function EditSaleScreen({ record: sale, data }: RecordScreenProps<Sale>):
     title: saleStrings.deleteTitle,
     message: saleStrings.deleteMessage(findProductToReplenish(data.products, sale) !== undefined),
     successText: saleStrings.deleted,
-    deleteRecord: () => actions.deleteSale(sale.id),
+    performDeletion: () => actions.deleteSale(sale.id),
     onDeleted: closeForm,
   });
 

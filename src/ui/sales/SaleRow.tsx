@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 
 import type { Product, Sale } from '@/core/schema';
 import { formatRelativeDate } from '@/i18n/dateFormat';
+import { formatProfitOrLoss } from '@/i18n/profitFormat';
 import { saleStrings } from '@/i18n/sales';
 import { useFormatter } from '@/providers/FormatterProvider';
 import { useTodayKey } from '@/providers/TodayProvider';
@@ -10,7 +11,6 @@ import { ListItem } from '@/ui/components/ListItem';
 import { SecondaryText } from '@/ui/components/SecondaryText';
 import { ThemedText } from '@/ui/components/ThemedText';
 import { RecordThumbnail } from '@/ui/photos/RecordThumbnail';
-import { formatProfitOrLoss } from '@/ui/products/pricingLabels';
 import { getProfitColor } from '@/ui/theme';
 
 interface SaleRowProps {

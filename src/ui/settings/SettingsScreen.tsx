@@ -37,7 +37,7 @@ export function SettingsScreen(): ReactElement {
     message: settingsStrings.deleteAllMessage,
     confirmLabel: settingsStrings.deleteAllConfirm,
     successText: settingsStrings.deletedAll,
-    deleteRecord: actions.deleteAllData,
+    performDeletion: actions.deleteAllData,
   });
 
   return (

@@ -14,7 +14,10 @@ import { useValidatedForm } from '@/ui/forms/useValidatedForm';
 import { formatStockAndPrice } from '@/ui/materials/stockLabels';
 import { RecordThumbnail } from '@/ui/photos/RecordThumbnail';
 import { RestockFields } from '@/ui/restock/RestockFields';
-import { EMPTY_RESTOCK_FORM_VALUES, useRestockFormOptions } from '@/ui/restock/restockForm';
+import {
+  EMPTY_RESTOCK_FORM_VALUES,
+  useRestockFormOptions,
+} from '@/ui/restock/useRestockFormOptions';
 import { layout, spacing } from '@/ui/tokens';
 
 import type { RestockDraft } from './useRestockDrafts';

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { findRecord } from '@/core/records';
 import { useAppStore } from '@/providers/StoreProvider';
 import { selectLowStockMaterials } from '@/store/selectors';
-import type { RestockFormValues } from '@/ui/restock/restockForm';
+import type { RestockFormValues } from '@/ui/restock/useRestockFormOptions';
 
 export interface RestockDraft {
   isChecked: boolean;

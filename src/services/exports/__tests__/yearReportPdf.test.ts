@@ -39,7 +39,7 @@ describe('exportYearReportPdf', () => {
       ['Your own labor', '−$100.00'],
       ['Sales profit', '$375.00'],
       ['Your own labor, added back', '+$100.00'],
-      ['Overhead expenses', '−$300.00'],
+      ['Overhead', '−$300.00'],
       ['Profit before paying yourself', '$175.00'],
     ]);
   });

@@ -3,12 +3,12 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 
 import { useStoreSelector } from '@/providers/StoreProvider';
-import { LoadFailureScreen } from '@/ui/recovery/LoadFailureScreen';
+import { AppThemeProvider } from '@/ui/shell/AppThemeProvider';
+import { DialogViewport } from '@/ui/shell/DialogViewport';
+import { RootNavigator } from '@/ui/shell/RootNavigator';
 import { fontAssets } from '@/ui/typography';
 
-import { DialogViewport } from './DialogViewport';
-import { AppThemeProvider } from './AppThemeProvider';
-import { RootNavigator } from './RootNavigator';
+import { LoadFailureScreen } from './LoadFailureScreen';
 
 /** Keeps the splash screen until the fonts and data load. No screen mounts over unreadable data. */
 export function StartupGate(): ReactElement | null {

@@ -36,7 +36,7 @@ export function LoadFailureScreen(): ReactElement {
     message: recoveryStrings.startFreshMessage,
     confirmLabel: recoveryStrings.startFreshConfirm,
     successText: recoveryStrings.startedFresh,
-    deleteRecord: actions.deleteAllData,
+    performDeletion: actions.deleteAllData,
   });
 
   return (

@@ -3,13 +3,6 @@ import type { NumberFormatter } from '@/i18n/numberFormat';
 import { productStrings } from '@/i18n/products';
 import type { BadgeProps } from '@/ui/components/Badge';
 
-/** `$22.50 profit` or `$1.10 loss`. */
-export function formatProfitOrLoss(profit: number, { formatMoney }: NumberFormatter): string {
-  return profit < 0
-    ? productStrings.lossOf(formatMoney(-profit))
-    : productStrings.profitOf(formatMoney(profit));
-}
-
 export function getMarginBadge(
   { marginRate }: ProductPricing,
   { formatPercent }: NumberFormatter,

@@ -2,8 +2,7 @@ import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { commonStrings } from '@/i18n/common';
-
-import { TextLink } from './TextLink';
+import { TextLink } from '@/ui/components/TextLink';
 
 interface SeeAllLinkProps {
   sectionTitle: string;
