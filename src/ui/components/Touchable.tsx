@@ -10,17 +10,26 @@ import {
 
 import { useTheme } from '@/ui/theme';
 
+import { useTapThroughGuard } from './useTapThroughGuard';
+
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
 /** A button with the platform's press feedback: a ripple on Android, a fade elsewhere. */
-export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactElement {
+export function Touchable({
+  style,
+  disabled,
+  onPress,
+  ...pressableProps
+}: TouchableProps): ReactElement {
   const { colors } = useTheme();
+  const handlePress = useTapThroughGuard(onPress);
   return (
     <Pressable
       role="button"
       disabled={disabled}
+      onPress={handlePress}
       android_ripple={{ color: colors.ripple, foreground: true }}
       style={({ pressed }) => [
         styles.base,
