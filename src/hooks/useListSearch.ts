@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import { useDeferredValue, useMemo, useRef, useState, type RefObject } from 'react';
+import { useMemo, useRef, useState, type RefObject } from 'react';
 
 import { searchRecords, type SearchIndex } from '@/core/search';
 
@@ -16,12 +16,8 @@ export interface ListSearch<T> {
 
 export function useListSearch<T>(searchIndex: SearchIndex<T>): ListSearch<T> {
   const [query, setQueryState] = useState('');
-  // The typed character renders first, and a further keystroke interrupts the rows.
-  const deferredQuery = useDeferredValue(query);
-  const results = useMemo(
-    () => searchRecords(searchIndex, deferredQuery),
-    [searchIndex, deferredQuery],
-  );
+  // Not deferred: FlashList updates its layouts while rendering, so its render must not be interrupted.
+  const results = useMemo(() => searchRecords(searchIndex, query), [searchIndex, query]);
   const listRef = useRef<FlashListRef<T>>(null);
   useScrollToTop(listRef);
 

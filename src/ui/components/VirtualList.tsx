@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { Keyboard, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
 
@@ -8,6 +8,7 @@ import { layoutStyles } from '@/ui/theme';
 import { ANIMATION_DURATION_MS, layout, spacing } from '@/ui/tokens';
 
 import { CardSegment } from './Card';
+import { ListCell } from './ListCell';
 
 /** The default anchoring would scroll the list when a search changes its first rows. */
 const NO_SCROLL_ANCHORING = { disabled: true };
@@ -74,6 +75,7 @@ export function VirtualList<T>({
     <Animated.View style={[layoutStyles.fill, { opacity }]}>
       <FlashList
         renderScrollComponent={ListScrollView}
+        CellRendererComponent={ListCell}
         data={items}
         drawDistance={2 * layout.listItemHeight}
         keyExtractor={getKey}
@@ -83,7 +85,7 @@ export function VirtualList<T>({
         contentContainerStyle={{ paddingBottom: spacing.xl + bottomInset }}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={() => Keyboard.dismiss()}
         {...listProps}
       />
     </Animated.View>
