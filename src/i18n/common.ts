@@ -15,6 +15,7 @@ export const commonStrings = {
   seeAll: 'See all',
   seeAllOf: (sectionTitle: string): string => `See all: ${sectionTitle}`,
   perUnit: (unitLabel: string): string => (unitLabel === '' ? 'each' : `per ${unitLabel}`),
+  added: (name: string): string => `Added ${name}`,
   remove: (name: string): string => `Remove ${name}`,
   increase: (label: string): string => `Increase ${label}`,
   decrease: (label: string): string => `Decrease ${label}`,

@@ -8,12 +8,20 @@ export function formatFullDate(dateKey: string): string {
   return format(parseDateKey(dateKey), 'MMM d, yyyy');
 }
 
-/** `Today`, `Yesterday`, `Nov 21`, or the full date in another year than `todayKey`. */
+/** `Today`, `Yesterday` or `Nov 21`. */
+export function formatRelativeDay(dateKey: string, todayKey: string): string {
+  return getDayName(dateKey, todayKey) ?? format(parseDateKey(dateKey), 'MMM d');
+}
+
+/** Like `formatRelativeDay`, but with the year when it is not that of `todayKey`. */
 export function formatRelativeDate(dateKey: string, todayKey: string): string {
+  if (getYearKey(dateKey) === getYearKey(todayKey)) return formatRelativeDay(dateKey, todayKey);
+  return getDayName(dateKey, todayKey) ?? formatFullDate(dateKey);
+}
+
+function getDayName(dateKey: string, todayKey: string): string | undefined {
   if (dateKey === todayKey) return 'Today';
-  if (dateKey === getDateKey(subDays(parseDateKey(todayKey), 1))) return 'Yesterday';
-  if (getYearKey(dateKey) !== getYearKey(todayKey)) return formatFullDate(dateKey);
-  return format(parseDateKey(dateKey), 'MMM d');
+  return dateKey === getDateKey(subDays(parseDateKey(todayKey), 1)) ? 'Yesterday' : undefined;
 }
 
 /** `November` */

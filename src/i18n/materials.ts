@@ -25,6 +25,8 @@ export const materialStrings = {
   priceHint: 'For a pack, enter its price and its size under Per.',
   unitPrice: (unitCost: string, unitLabel: string): string =>
     `Unit price: ${unitCost} ${commonStrings.perUnit(unitLabel)}`,
+  unitChangeWarning:
+    'Changing the unit converts nothing. Check the stock, and the quantity in each product.',
   stock: 'In stock',
   lowAt: 'Low at',
   defaultLevel: (threshold: string): string => `${threshold} (default)`,
@@ -48,6 +50,7 @@ export const materialStrings = {
   inUseMessage: (productCount: number): string =>
     `To delete it, first remove it from ${productCount === 1 ? 'this product' : 'these products'}:`,
 
+  alreadyAdded: 'Added',
   create: 'New material',
   createNamed: (name: string): string => `New material “${name}”`,
   pickerEmptyTitle: 'No materials to choose',

@@ -41,6 +41,7 @@ export const productStrings = {
 
   duplicate: 'Duplicate',
   duplicated: 'Duplicated. This is the copy.',
+  costPerPiece: 'Cost per piece',
   profitPerPiece: 'Profit per piece',
   lossPerPiece: 'Loss per piece',
   other: 'Other',

@@ -4,7 +4,7 @@ import { useRequiredContext } from './useRequiredContext';
 
 /** A product form's request to the material picker, which is a separate route. */
 export interface MaterialRequest {
-  excludedMaterialIds: readonly string[];
+  addedMaterialIds: readonly string[];
   onSelect: (materialId: string) => void;
 }
 

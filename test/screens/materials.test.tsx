@@ -130,6 +130,14 @@ describe('edit material form', () => {
     expect(await loadStoredData(adapters)).toMatchObject({ materials: [material] });
   });
 
+  it('warns that a new unit converts no quantity', async () => {
+    await renderWireForm();
+
+    await fillFields({ Unit: 'cm' });
+
+    expect(screen.getByText(/Changing the unit converts nothing/)).toBeOnTheScreen();
+  });
+
   it('removes a pressed tag', async () => {
     await renderWireForm({ material: { tags: ['metal', 'silver'] } });
 

@@ -14,6 +14,15 @@ import { renderApp } from '@test/support/renderApp';
 import { buildMaterials, buildProducts } from '@test/support/shops';
 
 describe('Products list', () => {
+  it('shows no loss for a product without a price', async () => {
+    await renderApp({
+      data: buildHoopsShop({ product: { sellingPrice: 0 } }),
+      initialUrl: '/products',
+    });
+
+    expect(listLabels(/Cost/)).toEqual(['Silver hoops, Cost $17.50, No price yet, 2 in stock']);
+  });
+
   it('finds a product by name and shows its cost, price, profit and stock', async () => {
     const shop = buildHoopsShop();
     const products = [...shop.products, buildProduct({ name: 'Candle' })];
@@ -105,7 +114,7 @@ describe('material picker', () => {
     await pressButton('New material “Wax”');
   }
 
-  it('searches the materials that the product does not use yet', async () => {
+  it('marks the search results that the product already uses', async () => {
     const materials = [
       buildMaterial({ id: 'wire', name: 'Silver wire' }),
       buildMaterial({ name: 'Gold wire' }),
@@ -116,7 +125,7 @@ describe('material picker', () => {
     await pressButton('Add material');
     await fillFields({ 'Search by name or tag': 'wire' });
 
-    expect(listLabels(/\$/)).toEqual(['Gold wire, $2.00 / m']);
+    expect(listLabels(/\$/)).toEqual(['Gold wire, $2.00 / m', 'Silver wire, $2.00 / m, Added']);
   });
 
   it('adds a missing material without losing the draft', async () => {

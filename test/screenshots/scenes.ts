@@ -54,8 +54,9 @@ export const SCENES_BY_SHOP = {
     'materials-no-results': ['/materials', { fill: { 'Search by name or tag': 'velvet' } }],
     'material-edit': ['/material/soy-wax/edit'],
     'material-price-impact': ['/material/soy-wax/edit', { fill: { Price: '11.20' } }],
+    'material-unit-warning': ['/material/soy-wax/edit', { fill: { Per: '1', Unit: 'kg' } }],
     'material-in-use': ['/material/soy-wax/edit', { press: ['Delete material'] }],
-    'material-picker': ['/product/new', { press: ['Add material'] }],
+    'material-picker': ['/product/cedar-candle/edit', { press: ['Add material'] }],
     restock: [
       '/material/soy-wax/edit',
       { press: ['Restock this material'] },

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
@@ -31,6 +32,9 @@ export function useModalForm<Values extends FieldValues, Output>({
 }: ModalFormOptions<Values, Output>): ModalForm<Values, Output> {
   const adapters = useAdapters();
   const showToast = useShowToast();
+
+  // An earlier toast's Undo could revert the data that the form was filled from.
+  useEffect(() => showToast(null), [showToast]);
 
   async function saveAndClose(output: Output): Promise<void> {
     const toast = await save(output);

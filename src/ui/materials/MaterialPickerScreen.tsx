@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Spool from 'lucide-react-native/icons/spool';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
+import type { Material } from '@/core/schema';
 import { useAppData } from '@/hooks/useAppData';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useFreeLimitGuard } from '@/hooks/useFreeLimitGuard';
@@ -11,6 +12,7 @@ import { materialStrings } from '@/i18n/materials';
 import { useMaterialRequest } from '@/providers/MaterialRequestProvider';
 import { selectMaterialSearchIndex } from '@/store/selectors';
 import { AddRowButton } from '@/ui/components/AddRowButton';
+import { Badge } from '@/ui/components/Badge';
 import { ListCard } from '@/ui/components/Card';
 import { EmptyState } from '@/ui/components/EmptyState';
 import { PickerScreen } from '@/ui/shell/PickerScreen';
@@ -21,12 +23,7 @@ export function MaterialPickerScreen(): ReactElement {
   const [materialRequest] = useMaterialRequest();
   const closeScreen = useCloseScreen();
   const runWithinLimit = useFreeLimitGuard('materials');
-  const searchIndex = selectMaterialSearchIndex(useAppData());
-  const availableSearchIndex = useMemo(() => {
-    const excludedIds = new Set(materialRequest?.excludedMaterialIds);
-    return searchIndex.filter(({ record }) => !excludedIds.has(record.id));
-  }, [searchIndex, materialRequest]);
-  const search = useListSearch(availableSearchIndex);
+  const search = useListSearch(selectMaterialSearchIndex(useAppData()));
   const name = search.query.trim();
 
   function selectMaterial(materialId: string): void {
@@ -40,14 +37,25 @@ export function MaterialPickerScreen(): ReactElement {
     );
   }
 
+  function renderRow(material: Material): ReactElement {
+    const addedText =
+      materialRequest?.addedMaterialIds.includes(material.id) && materialStrings.alreadyAdded;
+    return (
+      <MaterialListItem
+        material={material}
+        trailing={addedText && <Badge tone="success" label={addedText} />}
+        accessibilityDetails={[addedText]}
+        onPress={() => selectMaterial(material.id)}
+      />
+    );
+  }
+
   return (
     <PickerScreen
       search={search}
       searchLabel={materialStrings.search}
       getKey={(material) => material.id}
-      renderRow={(material) => (
-        <MaterialListItem material={material} onPress={() => selectMaterial(material.id)} />
-      )}
+      renderRow={renderRow}
       header={
         <ListCard>
           <AddRowButton

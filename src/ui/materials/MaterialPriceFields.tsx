@@ -1,3 +1,4 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -7,6 +8,7 @@ import { materialStrings } from '@/i18n/materials';
 import { useFormatter } from '@/providers/FormatterProvider';
 import { ChipRow } from '@/ui/components/Chip';
 import { FieldRow } from '@/ui/components/FieldContainer';
+import { Notice } from '@/ui/components/Notice';
 import { SecondaryText } from '@/ui/components/SecondaryText';
 import { FormMoneyField, FormNumberField, FormTextField } from '@/ui/forms/FormFields';
 import { USER_EDIT } from '@/ui/forms/useValidatedForm';
@@ -32,6 +34,8 @@ export function MaterialPriceFields({
     name: ['price', 'priceBaseQuantity', 'unitLabel'],
   });
   const [areSuggestionsVisible, setAreSuggestionsVisible] = useState(unitLabel === '');
+  const savedUnitLabel = form.formState.defaultValues?.unitLabel ?? '';
+  const isUnitChanged = savedUnitLabel !== '' && savedUnitLabel !== unitLabel.trim();
   const price = parsePriceFields(priceText, baseQuantityText, formatter);
 
   const unitChips = deduplicateLabels([...usedUnitLabels, ...materialStrings.defaultUnits])
@@ -74,6 +78,9 @@ export function MaterialPriceFields({
           ? materialStrings.unitPrice(formatter.formatUnitCost(price), unitLabel.trim())
           : materialStrings.priceHint}
       </SecondaryText>
+      {isUnitChanged && (
+        <Notice icon={TriangleAlert} tone="warning" message={materialStrings.unitChangeWarning} />
+      )}
     </View>
   );
 }

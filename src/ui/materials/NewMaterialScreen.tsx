@@ -28,7 +28,8 @@ export function NewMaterialScreen({
     defaultValues: { ...EMPTY_MATERIAL_FORM_VALUES, name: initialName },
     async save(input) {
       const materialId = await actions.createMaterial(input);
-      if (isFromPicker) materialRequest?.onSelect(materialId);
+      if (!isFromPicker) return { tone: 'success', text: commonStrings.added(input.name) };
+      materialRequest?.onSelect(materialId);
     },
   });
 

@@ -22,9 +22,9 @@ export function EditProductScreen({
   return (
     <ProductForm
       initialInput={initialInput}
-      saveProduct={(input) =>
-        actions.updateProduct(product.id, pickChangedFields(initialInput, input))
-      }
+      saveProduct={async (input) => {
+        await actions.updateProduct(product.id, pickChangedFields(initialInput, input));
+      }}
     />
   );
 }

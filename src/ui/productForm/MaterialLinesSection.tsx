@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { useCallback, useRef, type ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -90,18 +90,32 @@ export function MaterialLinesSection({ form }: ProductSectionProps): ReactElemen
     name: 'materialLines',
   });
 
+  const pickedMaterialIdRef = useRef<string>(null);
+
+  // Focuses the quantity of the picked material once the picker has closed.
+  useFocusEffect(
+    useCallback(() => {
+      const index = form
+        .getValues('materialLines')
+        .findIndex((line) => line.materialId === pickedMaterialIdRef.current);
+      pickedMaterialIdRef.current = null;
+      if (index >= 0) form.setFocus(`materialLines.${index}.quantity`);
+    }, [form]),
+  );
+
   function listMaterialIds(): string[] {
     return form.getValues('materialLines').map((line) => line.materialId);
   }
 
   function addMaterialLine(materialId: string): void {
+    pickedMaterialIdRef.current = materialId;
     if (listMaterialIds().includes(materialId)) return;
     append({ materialId, quantity: '1' }, { shouldFocus: false });
   }
 
   function openMaterialPicker(): void {
     Keyboard.dismiss();
-    setMaterialRequest({ excludedMaterialIds: listMaterialIds(), onSelect: addMaterialLine });
+    setMaterialRequest({ addedMaterialIds: listMaterialIds(), onSelect: addMaterialLine });
     router.navigate('/material/select');
   }
 

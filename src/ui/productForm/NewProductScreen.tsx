@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { ProductInput } from '@/core/products';
 import { useAppData } from '@/hooks/useAppData';
+import { commonStrings } from '@/i18n/common';
 import { useActions } from '@/providers/StoreProvider';
 
 import { ProductForm } from './ProductForm';
@@ -19,5 +20,13 @@ export function NewProductScreen(): ReactElement {
     sellingPrice: 0,
     finishedStock: 0,
   };
-  return <ProductForm initialInput={initialInput} saveProduct={actions.createProduct} />;
+  return (
+    <ProductForm
+      initialInput={initialInput}
+      saveProduct={async (input) => {
+        await actions.createProduct(input);
+        return { tone: 'success', text: commonStrings.added(input.name) };
+      }}
+    />
+  );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { ProductInput } from '@/core/products';
 import { useFormatter } from '@/providers/FormatterProvider';
+import type { ToastMessage } from '@/providers/ToastProvider';
 import { useModalForm } from '@/ui/forms/useModalForm';
 import { FormScreen } from '@/ui/shell/FormScreen';
 
@@ -12,7 +13,7 @@ import { buildProductFormValues, createProductFormSchema } from './productFormSc
 
 interface ProductFormProps {
   initialInput: ProductInput;
-  saveProduct: (input: ProductInput) => Promise<unknown>;
+  saveProduct: (input: ProductInput) => Promise<ToastMessage | void>;
 }
 
 export function ProductForm({ initialInput, saveProduct }: ProductFormProps): ReactElement {
@@ -20,9 +21,7 @@ export function ProductForm({ initialInput, saveProduct }: ProductFormProps): Re
   const { form, submitForm } = useModalForm({
     schema: createProductFormSchema(formatter),
     defaultValues: buildProductFormValues(initialInput, formatter),
-    async save(input) {
-      await saveProduct(input);
-    },
+    save: saveProduct,
   });
 
   return (

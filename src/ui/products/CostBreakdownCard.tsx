@@ -15,7 +15,7 @@ import { FittedAmount } from '@/ui/components/FittedAmount';
 import { SecondaryText } from '@/ui/components/SecondaryText';
 import { ValueRow, type ValueRowProps } from '@/ui/components/ValueRow';
 import { getProfitColor } from '@/ui/theme';
-import { spacing } from '@/ui/tokens';
+import { spacing, type ColorName } from '@/ui/tokens';
 
 import { getMarginBadge } from './marginBadge';
 
@@ -44,6 +44,17 @@ function CostPart({ lines, footnote, ...rowProps }: CostPartProps): ReactElement
   );
 }
 
+/** The profit, or the cost while the product has no price. */
+function getHeadline({ marginRate, totalCost, profit }: ProductPricing): {
+  label: string;
+  amount: number;
+  color?: ColorName;
+} {
+  if (marginRate === null) return { label: productStrings.costPerPiece, amount: totalCost };
+  const label = profit < 0 ? productStrings.lossPerPiece : productStrings.profitPerPiece;
+  return { label, amount: profit, color: getProfitColor(profit) };
+}
+
 interface CostBreakdownCardProps {
   product: Product;
   pricing: ProductPricing;
@@ -58,6 +69,7 @@ export function CostBreakdownCard({
   const formatter = useFormatter();
   const { formatMoney, formatQuantity, formatLineCost } = formatter;
 
+  const headline = getHeadline(pricing);
   const materialLines = product.materialLines.map(({ materialId, quantity }) => {
     const material = requireRecord(materialsById.get(materialId), materialId);
     return {
@@ -81,13 +93,11 @@ export function CostBreakdownCard({
     <Card>
       <View>
         <View style={styles.heading}>
-          <SecondaryText>
-            {pricing.profit < 0 ? productStrings.lossPerPiece : productStrings.profitPerPiece}
-          </SecondaryText>
+          <SecondaryText>{headline.label}</SecondaryText>
           <Badge {...getMarginBadge(pricing, formatter)} />
         </View>
-        <FittedAmount variant="mainAmount" color={getProfitColor(pricing.profit)}>
-          {formatMoney(pricing.profit)}
+        <FittedAmount variant="mainAmount" color={headline.color}>
+          {formatMoney(headline.amount)}
         </FittedAmount>
       </View>
       <CostBar amounts={pricing} />

@@ -31,6 +31,11 @@ function PlatformPriceCard({
   const feeAmount = calculatePlatformFee(sellingPrice, feeRule);
   const feeText = productStrings.feeOf(formatMoney(feeAmount));
   const profit = calculateProfit(sellingPrice, totalCost, feeAmount);
+  const profitStat = {
+    label: productStrings.yourProfit,
+    value: formatMoney(profit),
+    valueColor: getProfitColor(profit),
+  };
   const marginPrices = GUIDE_MARGIN_RATES.map((marginRate) => ({
     label: productStrings.marginOf(formatPercent(marginRate)),
     price: calculatePriceForMarginAfterFees(totalCost, marginRate, feeRule),
@@ -52,11 +57,7 @@ function PlatformPriceCard({
             label,
             value: price === null ? productStrings.unreachablePrice : formatMoney(price),
           })),
-          {
-            label: productStrings.yourProfit,
-            value: formatMoney(profit),
-            valueColor: getProfitColor(profit),
-          },
+          ...(sellingPrice > 0 ? [profitStat] : []),
         ]}
       />
     </ListCard>

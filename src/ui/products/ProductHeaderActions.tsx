@@ -20,7 +20,7 @@ export function ProductHeaderActions({ productId }: { productId: string }): Reac
   const runWithinLimit = useFreeLimitGuard('products');
 
   const duplicateProduct = useAsyncHandler(async () => {
-    // The second tap of a double tap arrives while the copy's screen slides in.
+    // A second tap can arrive while the copy's screen slides in.
     if (!navigation.isFocused()) return;
     const duplicateId = await actions.duplicateProduct(productId);
     router.push(`/product/${duplicateId}`);

@@ -39,7 +39,7 @@ export function ProductHeading({ product, photo }: ProductHeadingProps): ReactEl
         thumbnail
       )}
       <View style={layoutStyles.fill}>
-        <SplitRow trailing={priceTag}>
+        <SplitRow trailing={product.sellingPrice > 0 && priceTag}>
           <ThemedText variant="detailTitle" role="heading">
             {product.name}
           </ThemedText>

@@ -6,6 +6,7 @@ import type { Product } from '@/core/schema';
 import { productStrings } from '@/i18n/products';
 import { formatProfitOrLoss } from '@/i18n/profitFormat';
 import { useFormatter } from '@/providers/FormatterProvider';
+import { Badge } from '@/ui/components/Badge';
 import { ListItem } from '@/ui/components/ListItem';
 import { PriceTag } from '@/ui/components/PriceTag';
 import { SecondaryText } from '@/ui/components/SecondaryText';
@@ -25,6 +26,10 @@ export const ProductRow = memo(function ProductRow({
   const formatter = useFormatter();
   const priceText = formatter.formatMoney(product.sellingPrice);
   const profitText = formatProfitOrLoss(pricing.profit, formatter);
+  const hasPrice = product.sellingPrice > 0;
+  const priceDetails = hasPrice
+    ? [productStrings.priceOf(priceText), profitText]
+    : [productStrings.noPrice];
   const stockText = productStrings.stockLevel(product.finishedStock);
 
   return (
@@ -38,15 +43,19 @@ export const ProductRow = memo(function ProductRow({
         </SecondaryText>
       }
       trailing={
-        <>
-          <PriceTag text={priceText} />
-          <ThemedText variant="link" color={getProfitColor(pricing.profit)} isTabular>
-            {profitText}
-          </ThemedText>
-        </>
+        !hasPrice ? (
+          <Badge tone="neutral" label={productStrings.noPrice} />
+        ) : (
+          <>
+            <PriceTag text={priceText} />
+            <ThemedText variant="link" color={getProfitColor(pricing.profit)} isTabular>
+              {profitText}
+            </ThemedText>
+          </>
+        )
       }
       trailingAmount={formatter.formatMoney(Math.max(product.sellingPrice, pricing.totalCost))}
-      accessibilityDetails={[productStrings.priceOf(priceText), profitText, stockText]}
+      accessibilityDetails={[...priceDetails, stockText]}
       onPress={() => router.navigate(`/product/${product.id}`)}
     />
   );

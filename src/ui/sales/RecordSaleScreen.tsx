@@ -32,10 +32,12 @@ export function RecordSaleScreen({
 
   const [defaultValues] = useState(() => {
     const { price, platform } = getSalePrefill(data.sales, product);
-    return buildSaleFormValues(
+    const values = buildSaleFormValues(
       { price, platform, feeAmount: proposeFee(price, platform), soldAt: todayKey },
       formatter,
     );
+    // A product without a price must not be sold for 0 by default.
+    return price === 0 ? { ...values, price: '' } : values;
   });
 
   const { form, submitForm, hasUnsavedChanges } = useModalForm({

@@ -34,7 +34,7 @@ interface SaleFieldsProps {
   /** A new order can have several pieces; a correction concerns one sale. */
   mode: 'order' | 'correction';
   costPerPiece: number;
-  /** The product's own price, offered when the typed price differs. */
+  /** The product's own price, offered when the prefilled price differs. */
   productPrice?: number;
   proposeFee: (orderTotal: number, platform: string) => number;
 }
@@ -61,6 +61,7 @@ export function SaleFields({
   const feeAmount = readDraftAmount(feeText, formatter);
   const pieceCount = Math.round(readDraftQuantity(pieceCountText, formatter)) || 1;
   const orderTotal = price * pieceCount;
+  const [isProductPriceOffered] = useState(productPrice > 0 && productPrice !== price);
   const proposedFee = proposeFee(orderTotal, platform);
   useProposedFee(form, formatOptionalMoneyInput(proposedFee, formatter));
 
@@ -83,7 +84,7 @@ export function SaleFields({
           />
         )}
       </FieldRow>
-      {productPrice > 0 && productPrice !== price && (
+      {isProductPriceOffered && productPrice !== price && (
         <TextLink
           label={saleStrings.applyProductPrice(formatMoney(productPrice))}
           onPress={() => form.setValue('price', formatMoneyInput(productPrice), USER_EDIT)}

@@ -19,15 +19,17 @@ interface SaleRowProps {
   product?: Product;
   /** False on the product's own screen, where the platform is the title. */
   isProductShown?: boolean;
+  formatDate?: typeof formatRelativeDate;
 }
 
 export const SaleRow = memo(function SaleRow({
   sale,
   product,
   isProductShown = true,
+  formatDate = formatRelativeDate,
 }: SaleRowProps): ReactElement {
   const formatter = useFormatter();
-  const dateText = formatRelativeDate(sale.soldAt, useTodayKey());
+  const dateText = formatDate(sale.soldAt, useTodayKey());
   const profitText = formatter.formatSignedMoney(sale.profit);
   const soldItem = product ?? { name: sale.productNameSnapshot };
   const subtitleParts = [

@@ -6,7 +6,7 @@ import { getMonthKey } from '@/core/dates';
 import { calculatePeriodTotals } from '@/core/reports';
 import type { Sale } from '@/core/schema';
 import { useAppData } from '@/hooks/useAppData';
-import { formatMonthAndYear } from '@/i18n/dateFormat';
+import { formatMonthAndYear, formatRelativeDay } from '@/i18n/dateFormat';
 import { formatProfitOrLoss } from '@/i18n/profitFormat';
 import { saleStrings } from '@/i18n/sales';
 import { useFormatter } from '@/providers/FormatterProvider';
@@ -70,7 +70,11 @@ export function SalesScreen({ productId }: { productId?: string }): ReactElement
         items={listedSales}
         getKey={(sale) => sale.id}
         renderRow={(sale) => (
-          <SaleRow sale={sale} product={productsById.get(sale.productId ?? '')} />
+          <SaleRow
+            sale={sale}
+            formatDate={formatRelativeDay}
+            product={productsById.get(sale.productId ?? '')}
+          />
         )}
         grouping={{
           getGroupKey: (sale) => getMonthKey(sale.soldAt),
