@@ -28,7 +28,7 @@ export const settingsStrings = {
     'Amounts are not converted. Only the symbol and the decimal places change, and switching back restores them.',
   currencyExample: 'For example',
   before: 'Now',
-  after: 'After the switch',
+  after: 'After',
   switchCurrency: 'Switch currency',
 
   yourData: 'Your data',

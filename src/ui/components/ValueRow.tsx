@@ -10,7 +10,7 @@ import { ThemedText } from './ThemedText';
 
 const MARKER_SIZE = 10;
 /** The value moves below the label when it would leave less than this for each character. */
-const LABEL_WIDTH_PER_CHARACTER = 8.5;
+const LABEL_WIDTH_PER_CHARACTER = 9.5;
 const MAX_RESERVED_LABEL_WIDTH = 150;
 
 const VARIANT_STYLES = {
@@ -49,7 +49,7 @@ export function ValueRow({
   const { fontScale } = useWindowDimensions();
   const minLabelWidth = Math.min(
     MAX_RESERVED_LABEL_WIDTH,
-    label.length * LABEL_WIDTH_PER_CHARACTER * fontScale,
+    (label.length + (note?.length ?? 0)) * LABEL_WIDTH_PER_CHARACTER * fontScale,
   );
   const variantStyle = VARIANT_STYLES[variant];
   return (

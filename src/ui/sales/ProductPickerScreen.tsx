@@ -18,14 +18,15 @@ import { PickerScreen } from '@/ui/shell/PickerScreen';
 
 function ProductOption({ product }: { product: Product }): ReactElement {
   const priceText = useFormatter().formatMoney(product.sellingPrice);
+  const hasPrice = product.sellingPrice > 0;
   return (
     <ListItem
       leading={<RecordThumbnail record={product} />}
       title={product.name}
       subtitle={productStrings.stockLevel(product.finishedStock)}
-      trailing={<PriceTag text={priceText} />}
+      trailing={hasPrice && <PriceTag text={priceText} />}
       trailingAmount={priceText}
-      accessibilityDetails={[priceText]}
+      accessibilityDetails={[hasPrice && priceText]}
       onPress={() => router.replace(`/product/${product.id}/sell`)}
     />
   );
