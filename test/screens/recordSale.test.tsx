@@ -25,6 +25,12 @@ describe('Record Sale', () => {
     expect(getControl('button', 'Date')).toHaveTextContent('Today');
   });
 
+  it('prefills 0 when the last sale was free', async () => {
+    await renderSaleSheet({ sales: [buildSale({ productId: 'hoops', price: 0 })] });
+
+    expect(getField('Price each')).toHaveDisplayValue('0.00');
+  });
+
   it('asks for the price of a product that has none', async () => {
     await renderSaleSheet({ product: { sellingPrice: 0 } });
 

@@ -37,7 +37,7 @@ export function RecordSaleScreen({
       formatter,
     );
     // A product without a price must not be sold for 0 by default.
-    return price === 0 ? { ...values, price: '' } : values;
+    return price === 0 && product.sellingPrice === 0 ? { ...values, price: '' } : values;
   });
 
   const { form, submitForm, hasUnsavedChanges } = useModalForm({
