@@ -6,7 +6,6 @@ export const feeStrings = {
     'Rates change and differ by country, so copy yours from the platform’s fee page. Changing one never changes past sales.',
   ruleSummary: (percent: string, fixedAmount: string): string =>
     `${percent}% + ${fixedAmount} per order`,
-  platform: 'Platform',
   platformPlaceholder: 'Etsy, card reader…',
   percent: 'Percent of order',
   fixedAmount: 'Fixed per order',

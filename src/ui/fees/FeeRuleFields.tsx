@@ -10,9 +10,8 @@ import { FieldRow } from '@/ui/components/FieldContainer';
 import { SecondaryText } from '@/ui/components/SecondaryText';
 import { ValueRow } from '@/ui/components/ValueRow';
 import { readDraftAmount } from '@/ui/forms/draftValues';
-import { FormMoneyField, FormNumberField, FormTextField } from '@/ui/forms/FormFields';
-import { USER_EDIT } from '@/ui/forms/useValidatedForm';
-import { PlatformChips } from '@/ui/sales/PlatformChips';
+import { FormMoneyField, FormNumberField } from '@/ui/forms/FormFields';
+import { PlatformField } from '@/ui/sales/PlatformField';
 
 import { createFeePercentSchema, type FeeRuleFormApi } from './feeRuleFormSchema';
 
@@ -44,18 +43,11 @@ export function FeeRuleFields({ form, data }: FeeRuleFieldsProps): ReactElement 
 
   return (
     <>
-      <FormTextField
+      <PlatformField
         control={control}
         name="platform"
-        label={feeStrings.platform}
-        placeholder={feeStrings.platformPlaceholder}
-        autoCapitalize="words"
-        autoCorrect={false}
-      />
-      <PlatformChips
         data={data}
-        typedPlatform={platform}
-        onSelect={(selected) => form.setValue('platform', selected, USER_EDIT)}
+        placeholder={feeStrings.platformPlaceholder}
       />
       <FieldRow>
         <FormNumberField

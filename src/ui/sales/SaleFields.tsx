@@ -14,7 +14,7 @@ import { FormDateField } from '@/ui/forms/FormDateField';
 import { FormMoneyField, FormStepperField, FormTextField } from '@/ui/forms/FormFields';
 import { USER_EDIT } from '@/ui/forms/useValidatedForm';
 
-import { PlatformChips } from './PlatformChips';
+import { PlatformField } from './PlatformField';
 import type { SaleFormApi } from './saleFormSchema';
 import { SaleProfitBanner } from './SaleProfitBanner';
 
@@ -90,27 +90,20 @@ export function SaleFields({
           onPress={() => form.setValue('price', formatMoneyInput(productPrice), USER_EDIT)}
         />
       )}
-      <FieldRow>
-        <FormTextField
-          control={control}
-          name="platform"
-          label={saleStrings.platform}
-          placeholder={saleStrings.platformPlaceholder}
-          autoCapitalize="words"
-          autoCorrect={false}
-        />
-        {isFeeVisible && (
-          <FormMoneyField
-            control={control}
-            name="feeAmount"
-            label={isOrder ? saleStrings.orderFee : saleStrings.fee}
-          />
-        )}
-      </FieldRow>
-      <PlatformChips
+      <PlatformField
+        control={control}
+        name="platform"
         data={data}
-        typedPlatform={platform}
-        onSelect={(selected) => form.setValue('platform', selected, USER_EDIT)}
+        placeholder={saleStrings.platformPlaceholder}
+        adjacentField={
+          isFeeVisible && (
+            <FormMoneyField
+              control={control}
+              name="feeAmount"
+              label={isOrder ? saleStrings.orderFee : saleStrings.fee}
+            />
+          )
+        }
       />
       {!isFeeVisible && (
         <TextLink label={saleStrings.addFee} onPress={() => setIsFeeVisible(true)} />
