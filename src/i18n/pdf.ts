@@ -24,7 +24,7 @@ export const productCostsPdfStrings = {
   price: 'Price',
   profit: 'Profit',
   margin: 'Margin',
-  noMargin: '–',
+  notApplicable: '–',
   stock: 'In stock',
   stockValue: 'Stock value at cost',
   costingNote:

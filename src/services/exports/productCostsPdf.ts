@@ -5,6 +5,7 @@ import type { AppData, Material, Product } from '@/core/schema';
 import { sortByName } from '@/core/text';
 import type { NumberFormatter } from '@/i18n/numberFormat';
 import { pdfStrings, productCostsPdfStrings as strings } from '@/i18n/pdf';
+import { productStrings } from '@/i18n/products';
 import type { ExportedFile, PlatformAdapters } from '@/platform/types';
 
 import { html, type Html } from './html';
@@ -36,9 +37,13 @@ function buildOverviewRow(product: CostedProduct, formatter: NumberFormatter): T
     cells: [
       product.name,
       formatter.formatMoney(product.totalCost),
-      formatter.formatMoney(product.sellingPrice),
-      renderProfit(product.profit, formatter),
-      product.marginRate === null ? strings.noMargin : formatter.formatPercent(product.marginRate),
+      ...(product.marginRate === null
+        ? [productStrings.noPrice, strings.notApplicable, strings.notApplicable]
+        : [
+            formatter.formatMoney(product.sellingPrice),
+            renderProfit(product.profit, formatter),
+            formatter.formatPercent(product.marginRate),
+          ]),
     ],
   };
 }
@@ -76,6 +81,10 @@ function buildBreakdownRows(
     kind: 'item',
     cells: [label, '', '', formatMoney(amount)],
   }));
+  const priceRows: TableRow[] = [
+    { cells: [strings.sellingPrice, '', '', formatMoney(product.sellingPrice)] },
+    { kind: 'total', cells: [strings.profit, '', '', renderProfit(product.profit, formatter)] },
+  ];
   const duration = strings.minutes(formatter.formatNumber(product.productionMinutes));
   const hourlyRate = strings.hourlyRate(formatMoney(product.hourlyRate));
   return [
@@ -88,8 +97,7 @@ function buildBreakdownRows(
     { kind: 'subtotal', cells: [strings.otherCosts, '', '', formatMoney(product.otherCost)] },
     ...otherCostRows,
     { kind: 'total', cells: [strings.totalCost, '', '', formatMoney(product.totalCost)] },
-    { cells: [strings.sellingPrice, '', '', formatMoney(product.sellingPrice)] },
-    { kind: 'total', cells: [strings.profit, '', '', renderProfit(product.profit, formatter)] },
+    ...(product.marginRate === null ? [] : priceRows),
   ];
 }
 

@@ -39,9 +39,9 @@ describe('exportProductCostsPdf', () => {
     ]);
   });
 
-  it('shows a loss and no margin at price 0', async () => {
+  it('shows no profit or margin for a product without a price', async () => {
     const rows = await captureRows({ sellingPrice: 0 });
 
-    expect(rows[0]).toEqual(['Silver hoops', '$17.50', '$0.00', '−$17.50', '–']);
+    expect(rows[0]).toEqual(['Silver hoops', '$17.50', 'No price yet', '–', '–']);
   });
 });
