@@ -8,7 +8,7 @@ export const devOptionsSchema = z.object({
   shop: z.enum(['dev', 'sample', 'edge', 'small', 'large']).default(DEFAULT_SHOP),
   billing: z.enum(['ok', 'unavailable', 'pending', 'cancelled', 'loading', 'buying']).default('ok'),
   camera: z.enum(['granted', 'denied']).default('granted'),
-  storage: z.enum(['ok', 'readFailure', 'writeFailure']).default('ok'),
+  storage: z.enum(['ok', 'readFailure', 'writeFailure', 'writePending']).default('ok'),
   insets: z.enum(['none', 'phone']).default('none'),
 });
 

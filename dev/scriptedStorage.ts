@@ -36,5 +36,7 @@ export function applyStorageScript(
       return injectReadFailure(storage);
     case 'writeFailure':
       return injectWriteFailure(storage);
+    case 'writePending':
+      return { ...storage, setMany: () => new Promise(() => undefined) };
   }
 }

@@ -106,6 +106,11 @@ export const SCENES_BY_SHOP = {
     'export-sales': ['/settings', { press: ['Sales, CSV'] }],
     'export-ready': ['/settings', { press: ['Materials, PDF'] }],
     import: ['/settings', { pick: [/^Import backup/, BACKUP_PATH] }],
+    'import-progress': [
+      '/settings?storage=writePending',
+      { pick: [/^Import backup/, BACKUP_PATH] },
+      { press: ['Replace all data'] },
+    ],
     'import-refused': ['/settings', { pick: [/^Import backup/, PHOTO_PATH] }],
     'load-failure': ['/?storage=readFailure'],
     'fresh-start': ['/?storage=readFailure', { press: ['Start fresh'] }],
